@@ -1,0 +1,37 @@
+import type { SoundId } from '@/constants/sounds';
+import { wireBed } from './bed';
+import { LOOPS } from './loops';
+import type { Random } from './motion';
+import { wirePhrases } from './phrases';
+import type { Track } from './track';
+import { VOICINGS } from './voicing';
+
+/** Motion is scheduled this far ahead, so late ticks go unheard. With no ticks a layer just loops. */
+const PLAN_AHEAD_S = 5;
+
+export type LoopingLayer = Track & { planAhead(): void };
+
+/** Starts a track looping from a random point. */
+export function startLayer(sound: SoundId, track: Track, random: Random): LoopingLayer {
+  const { context, source } = track;
+  const loop = LOOPS[sound];
+  const voicing = VOICINGS[sound];
+  source.loop = true;
+  source.loopStart = loop.startS;
+  source.loopEnd = loop.startS + loop.loopS;
+
+  const motion =
+    voicing.kind === 'bed'
+      ? wireBed(track, loop, voicing, random)
+      : wirePhrases(track, loop, voicing, random);
+  source.start(context.currentTime, loop.startS + motion.offsetS);
+
+  let plannedUntil = 0;
+  function planAhead() {
+    const now = context.currentTime;
+    while (plannedUntil < now + PLAN_AHEAD_S) plannedUntil = motion.planNext(Math.max(now, plannedUntil));
+  }
+
+  planAhead();
+  return { ...track, planAhead };
+}

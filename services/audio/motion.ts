@@ -1,0 +1,15 @@
+/** Returns a number from 0 up to 1, like `Math.random`. */
+export type Random = () => number;
+
+/** What keeps a loop from sounding like one. */
+export type Motion = {
+  /** Where the source starts, in seconds into its loop. */
+  offsetS: number;
+  /** Schedules the next change, no earlier than `from`, and returns when it is over. */
+  planNext(from: number): number;
+};
+
+export const between = (random: Random, low: number, high: number) => low + (high - low) * random();
+
+export const around = (random: Random, centre: number, reach: number) =>
+  between(random, centre - reach, centre + reach);

@@ -1,0 +1,56 @@
+import type { Bus } from './bus';
+import { createFader, type Fader } from './fader';
+import type { Context, Decoded, Source } from './web-audio';
+
+/** One source and its level. The caller wires `source` to `level.node`, and starts it. */
+export type Track = {
+  context: Context;
+  source: Source;
+  level: Fader;
+  /** Fades to silence, then stops. */
+  fadeOut(seconds: number): void;
+  /** Stops and leaves the graph now. */
+  cut(): void;
+};
+
+export type TrackOptions = {
+  buffer: Decoded;
+  bus: Bus;
+  gain: number;
+  /** Called once, when the track has left the graph for any reason. */
+  onGone?(): void;
+};
+
+export function createTrack(context: Context, { buffer, bus, gain, onGone }: TrackOptions): Track {
+  const source = context.createBufferSource();
+  source.buffer = buffer;
+  const level = createFader(context, gain);
+  const detach = bus.attach(context, level.node);
+  let phase: 'playing' | 'fading' | 'gone' = 'playing';
+
+  function leave() {
+    if (phase === 'gone') return;
+    phase = 'gone';
+    // The native library holds the callback, and through it the source's copy of the buffer.
+    source.onEnded = null;
+    detach();
+    onGone?.();
+  }
+
+  function cut() {
+    if (phase === 'playing') source.stop(context.currentTime);
+    leave();
+  }
+
+  function fadeOut(seconds: number) {
+    if (phase !== 'playing') return;
+    // A context that the system has stopped, for a call say, would never finish the fade.
+    if (context.state !== 'running') return cut();
+    phase = 'fading';
+    level.moveTo(0, seconds);
+    source.stop(context.currentTime + seconds);
+  }
+
+  source.onEnded = leave;
+  return { context, source, level, fadeOut, cut };
+}
