@@ -1,0 +1,18 @@
+import native, { WAKE_TASK } from '@/modules/car-media';
+import { registerPendingTask, removing } from '@/services/native';
+
+import type { CarMedia } from './types';
+
+export function createDeviceCar(): CarMedia {
+  registerPendingTask(WAKE_TASK);
+  return {
+    setCatalogue: (catalogue) => native.setCatalogue(JSON.stringify(catalogue)),
+    clearCatalogue: () => native.clearCatalogue(),
+    setCard: (card) => native.setCard(card),
+    showNotice: (text) => native.showNotice(text),
+    connection: () => native.getConnection(),
+    onConnection: (listener) =>
+      removing(native.addListener('onConnection', ({ connection }) => listener(connection))),
+    onCommand: (listener) => removing(native.addListener('onCommand', listener)),
+  };
+}
