@@ -13,3 +13,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   ja: '日本語',
   ar: 'العربية',
 };
+
+export type Direction = 'ltr' | 'rtl';
+
+export const directionOf = (language: Language): Direction => (language === 'ar' ? 'rtl' : 'ltr');
