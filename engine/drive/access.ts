@@ -24,3 +24,8 @@ export function canScore(status: LocationStatus): boolean {
   const problem = locationProblem(status);
   return problem === null || problem === 'background';
 }
+
+/** Whether a system prompt can mend this problem. Once a prompt has been answered, only the system's settings can. */
+export const canStillAsk = (status: LocationStatus, problem: LocationProblem) =>
+  (problem === 'denied' && status.foreground === 'undetermined') ||
+  (problem === 'background' && status.background === 'undetermined');

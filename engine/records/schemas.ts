@@ -69,5 +69,6 @@ export const settingSchemas: { [Name in keyof Settings]: z.ZodType<Settings[Name
   sensitivity: z.enum(SENSITIVITIES),
   lastSoundscapeRef: id.nullable(),
   language: z.enum(LANGUAGES),
+  backgroundDeclined: z.boolean(),
   reloadedFor: z.enum(['ltr', 'rtl']).nullable(),
 };

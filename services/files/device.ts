@@ -1,0 +1,27 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileExchange } from './types';
+
+const outbox = () => new Directory(Paths.cache, 'backups');
+
+function forgetShared(): void {
+  const folder = outbox();
+  if (folder.exists) folder.delete();
+}
+
+export const deviceFiles: FileExchange = {
+  async share(name, json) {
+    // The receiving app may read the file after the sheet has closed, so it stays until the next export.
+    forgetShared();
+    const file = new File(outbox(), name);
+    file.create({ intermediates: true });
+    file.write(json);
+    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
+  forgetShared,
+  async pick() {
+    // Any type of file, since mail and chat apps relabel JSON.
+    return (await File.pickFileAsync({ mimeTypes: '*/*' })).result;
+  },
+};

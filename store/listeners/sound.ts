@@ -1,0 +1,86 @@
+import { shallowEqual } from 'react-redux';
+
+import { CROSSFADE_S, SLIDER_FADE_S, SOUND_IDS } from '@/constants/sounds';
+import { swellTarget } from '@/engine/sound/swell';
+
+import { selectSpeed } from '../selectors/live';
+import { selectSettings } from '../selectors/saved';
+import { selectAudible, selectCoachMaySpeak, selectGains, selectWantsSound } from '../selectors/sound';
+import { notify } from '../slices/notices';
+import { focusChanged, focusGranted, paused } from '../slices/playback';
+import type { AppStore, RootState, Tools } from '../types';
+import { observe, runWhile } from './observe';
+
+export function listenForFocus(store: AppStore, { focus, i18n }: Tools): void {
+  focus.onChange((change) => store.dispatch(focusChanged(change)));
+
+  runWhile(store, selectWantsSound, () => {
+    let wanted = true;
+    void focus.request().then((granted) => {
+      if (!wanted) return;
+      store.dispatch(granted ? focusGranted() : paused());
+      if (!granted) store.dispatch(notify('warning', i18n.t('notices.audioBusy')));
+    });
+    return () => {
+      wanted = false;
+      focus.release();
+    };
+  });
+}
+
+const selectOutput = (state: RootState) => ({
+  gains: selectGains(state),
+  audible: selectAudible(state),
+  draft: state.draft.current.layers,
+});
+
+export function listenForSound(store: AppStore, { audio, clock, i18n }: Tools): void {
+  observe(
+    store,
+    (state) => swellTarget(selectSpeed(state)),
+    (gain) => audio.setSwell(gain),
+  );
+
+  let lastDraft = selectOutput(store.getState()).draft;
+  observe(
+    store,
+    selectOutput,
+    ({ gains, audible, draft }) => {
+      const sliderMoved = draft !== lastDraft && store.getState().playback.preview === 'draft';
+      lastDraft = draft;
+      if (audible) audio.play(gains, sliderMoved ? SLIDER_FADE_S : CROSSFADE_S);
+    },
+    shallowEqual,
+  );
+
+  runWhile(store, selectAudible, () => {
+    const stopTicking = clock.onTick(() => audio.tick());
+    return () => {
+      stopTicking();
+      audio.pause();
+    };
+  });
+
+  const selectSoundsInUse = (state: RootState) => {
+    const gains = selectGains(state);
+    return SOUND_IDS.filter((sound) => sound in gains);
+  };
+  observe(store, selectSoundsInUse, (sounds) => audio.preload(sounds), shallowEqual);
+
+  audio.onLoadError((id) => {
+    const sound = i18n.t(id === 'coach' ? 'soundscape.coach' : `sounds.${id}`);
+    store.dispatch(notify('error', i18n.t('notices.soundFailed', { sound })));
+  });
+}
+
+export function listenForCoach(store: AppStore, { audio }: Tools): void {
+  runWhile(
+    store,
+    (state) => state.live.recording?.coach.cue ?? null,
+    ({ line }) => {
+      const { language, coachVolume } = selectSettings(store.getState());
+      audio.speak({ language, line }, coachVolume);
+    },
+  );
+  runWhile(store, selectCoachMaySpeak, () => () => audio.hush());
+}

@@ -1,0 +1,28 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { defaultSettings } from '@/engine/settings';
+
+import type { SavedData } from '../persistence/vault';
+
+/** `ready` and `tripsReady` say that reading has been tried, not that it worked. */
+type SavedState = SavedData & { ready: boolean; tripsReady: boolean };
+
+const initialState: SavedState = {
+  settings: defaultSettings({ languageTags: [], region: null }),
+  mixes: [],
+  trips: [],
+  hasOlderTrips: false,
+  ready: false,
+  tripsReady: false,
+};
+
+export const savedSlice = createSlice({
+  name: 'saved',
+  initialState,
+  reducers: {
+    savedChanged: (state, { payload }: PayloadAction<Partial<SavedState>>) =>
+      void Object.assign(state, payload),
+  },
+});
+
+export const { savedChanged } = savedSlice.actions;

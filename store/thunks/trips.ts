@@ -1,0 +1,52 @@
+import { subWeeks } from 'date-fns/subWeeks';
+
+import { MIN_TRIP_S } from '@/constants/drive';
+import { PROGRESS_WEEKS } from '@/constants/limits';
+import { closeTrip } from '@/engine/drive/trip';
+import type { Trip } from '@/engine/drive/types';
+
+import { notify } from '../slices/notices';
+import type { Thunk } from '../types';
+
+/** Stores a trip in place of its last checkpoint, or removes that if the trip is discarded. Says whether it is kept. */
+export const storeTrip =
+  (trip: Trip): Thunk<boolean> =>
+  (_dispatch, _getState, { vault }) => {
+    const kept = trip.status !== 'discarded';
+    void vault.change(({ archive }) => (kept ? archive.put([trip]) : archive.remove(trip)));
+    return kept;
+  };
+
+export const finishTrip =
+  (trip: Trip): Thunk<boolean> =>
+  (dispatch, _getState, { i18n }) => {
+    if (dispatch(storeTrip(closeTrip(trip)))) return true;
+    const unmeasured = trip.durationS >= MIN_TRIP_S && trip.ratedS === 0;
+    dispatch(notify('warning', i18n.t(unmeasured ? 'notices.tripUnmeasured' : 'notices.tripTooShort')));
+    return false;
+  };
+
+/** Closes a trip that was still recording when the app died. */
+export const recoverTrip =
+  (trip: Trip): Thunk =>
+  (dispatch, _getState, { i18n }) => {
+    const kept = dispatch(storeTrip(closeTrip(trip)));
+    dispatch(notify('warning', i18n.t(kept ? 'notices.tripRecovered' : 'notices.recoveredTooShort')));
+  };
+
+export const deleteTrip =
+  (trip: Trip): Thunk<Promise<void>> =>
+  async (dispatch, _getState, { vault, i18n }) => {
+    const written = await vault.change(({ archive }) => archive.remove(trip));
+    if (written) dispatch(notify('success', i18n.t('notices.tripDeleted')));
+  };
+
+export const readRecentWeeks =
+  (): Thunk<Promise<boolean>> =>
+  (_dispatch, _getState, { vault, clock }) =>
+    vault.read(({ archive }) => archive.readSince(subWeeks(clock.now(), PROGRESS_WEEKS).getTime()));
+
+export const readOlderTrips =
+  (): Thunk<Promise<boolean>> =>
+  (_dispatch, _getState, { vault }) =>
+    vault.read(({ archive }) => archive.readOlder());
