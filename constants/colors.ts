@@ -1,7 +1,7 @@
 export const TEAL = { light: '#3FE9DB', mid: '#14CDBD', deep: '#03A093', ink: '#00201D' } as const;
 
 export const RED = '#DD2626';
-export const AMBER = '#E8A33D';
+const AMBER = '#E8A33D';
 export const WHITE = '#FFFFFF';
 
 /** Toast backgrounds, each dark enough for white text. */
@@ -46,3 +46,6 @@ export const DARK: Palette = {
   caution: '#33260F',
   onCaution: '#FFD699',
 };
+
+/** The colour of a calm value or a score. It turns with the weather: amber in rain, red in a storm. */
+export const levelColor = (value: number) => (value >= 50 ? TEAL.mid : value >= 25 ? AMBER : RED);

@@ -1,4 +1,4 @@
-import { CALM_SERIES_STEP_S } from '@/constants/drive';
+import { CALM_SERIES_STEP_S, RESTING_CALM } from '@/constants/drive';
 import { extend, type Chain } from '@/utils/chain';
 
 import { shownCalm } from './calm';
@@ -30,4 +30,15 @@ export function unbrokenRuns(series: CalmPoint[]): CalmPoint[][] {
     previousT = point.t;
   }
   return runs;
+}
+
+/** Where a moment lies on the line: between the points either side of it, or level with the one that there is. */
+export function onCalmLine(series: CalmPoint[], moments: { t: number }[]): CalmPoint[] {
+  const calmAt = new Map(series.map(({ t, calm }) => [t, calm]));
+  return moments.map(({ t }) => {
+    const sinceMark = t % CALM_SERIES_STEP_S;
+    const next = calmAt.get(t - sinceMark + CALM_SERIES_STEP_S);
+    const before = calmAt.get(t - sinceMark) ?? next ?? RESTING_CALM;
+    return { t, calm: before + (((next ?? before) - before) * sinceMark) / CALM_SERIES_STEP_S };
+  });
 }

@@ -6,7 +6,7 @@ import type { CarItem } from '@/engine/car/types';
 import { mixWorld } from '@/engine/sound/mix-world';
 
 import { selectCalm, selectDrive } from '../selectors/live';
-import { selectMixes, selectSettings, selectSoundscape, selectTrips } from '../selectors/saved';
+import { selectLanguage, selectMixes, selectSoundscape, selectTrips } from '../selectors/saved';
 import { selectWantsSound } from '../selectors/sound';
 import { selectScoringOff } from '../selectors/speed';
 import type { AppStore, RootState, Tools } from '../types';
@@ -15,7 +15,7 @@ import { observe } from './observe';
 export function listenForCar(store: AppStore, { car, i18n }: Tools): void {
   observe(
     store,
-    (state) => ({ mixes: selectMixes(state), language: selectSettings(state).language }),
+    (state) => ({ mixes: selectMixes(state), language: selectLanguage(state) }),
     ({ mixes, language }) => car.setCatalogue(buildCatalogue(mixes, i18n.getFixedT(language))),
     shallowEqual,
   );
@@ -26,7 +26,7 @@ export function listenForCar(store: AppStore, { car, i18n }: Tools): void {
     const drive = selectDrive(state);
     shown = drive ? calmForCard(shown, { calm: selectCalm(state), atMs: drive.elapsedMs }) : null;
     return {
-      language: selectSettings(state).language,
+      language: selectLanguage(state),
       soundscape: selectSoundscape(state),
       draftWorld: state.playback.preview === 'draft' ? mixWorld(state.draft.current.layers) : null,
       playing: selectWantsSound(state),

@@ -4,10 +4,10 @@ import { CROSSFADE_S, SLIDER_FADE_S, SOUND_IDS } from '@/constants/sounds';
 import { swellTarget } from '@/engine/sound/swell';
 
 import { selectSpeed } from '../selectors/live';
-import { selectSettings } from '../selectors/saved';
 import { selectAudible, selectCoachMaySpeak, selectGains, selectWantsSound } from '../selectors/sound';
 import { notify } from '../slices/notices';
 import { focusChanged, focusGranted, paused } from '../slices/playback';
+import { speakLine } from '../thunks/settings';
 import type { AppStore, RootState, Tools } from '../types';
 import { observe, runWhile } from './observe';
 
@@ -77,10 +77,7 @@ export function listenForCoach(store: AppStore, { audio }: Tools): void {
   runWhile(
     store,
     (state) => state.live.recording?.coach.cue ?? null,
-    ({ line }) => {
-      const { language, coachVolume } = selectSettings(store.getState());
-      audio.speak({ language, line }, coachVolume);
-    },
+    ({ line }) => store.dispatch(speakLine(line)),
   );
   runWhile(store, selectCoachMaySpeak, () => () => audio.hush());
 }

@@ -9,6 +9,8 @@ export type Provider = 'foreground' | 'background' | 'car';
 type DeviceState = {
   connection: Connection;
   inFront: boolean;
+  /** The start of the day on which Trips was last opened. */
+  todayMs: number;
   /** Null until the system has answered. */
   location: LocationStatus | null;
   /** The step of asking for location that is on screen: a system prompt, or our explanation between the two. */
@@ -20,6 +22,7 @@ type DeviceState = {
 const initialState: DeviceState = {
   connection: 'none',
   inFront: true,
+  todayMs: 0,
   location: null,
   asking: null,
   unavailable: [],

@@ -13,6 +13,18 @@ import { paused, previewed } from '../slices/playback';
 import type { Thunk } from '../types';
 import { chooseSoundscape, playSoundscape } from './soundscapes';
 
+/** When the mix that plays is about to be edited, the sound goes with the edits. */
+const followDraft = (): Thunk => (dispatch, getState) => {
+  if (selectDraftHeard(getState())) dispatch(previewed('draft'));
+};
+
+export const adjustCoach =
+  (coachEnabled: boolean): Thunk =>
+  (dispatch) => {
+    dispatch(followDraft());
+    dispatch(draftChanged({ coachEnabled, unsaved: true }));
+  };
+
 /** Changes a row of the Mixer. Switching a sound on starts the preview. */
 export const adjustLayer =
   (layer: Layer): Thunk =>
@@ -20,7 +32,7 @@ export const adjustLayer =
     const wasOn = getState().draft.current.layers.some(
       ({ soundId, enabled }) => enabled && soundId === layer.soundId,
     );
-    if (selectDraftHeard(getState())) dispatch(previewed('draft'));
+    dispatch(followDraft());
     dispatch(layerChanged(layer));
     if (layer.enabled && !wasOn) dispatch(previewed('draft'));
   };

@@ -1,3 +1,4 @@
+import type { CoachLine } from '@/constants/coach';
 import type { Settings } from '@/engine/settings';
 
 import { selectSettings } from '../selectors/saved';
@@ -12,15 +13,18 @@ export const changeSettings =
   (_dispatch, _getState, { vault }) =>
     vault.change(({ settings }) => settings.edit((current) => ({ ...current, ...change })));
 
-/** Sets the coach's volume and plays a line at it, unless another app is speaking. */
-export const auditionCoach =
-  (coachVolume: number): Thunk =>
-  (dispatch, getState, { audio }) => {
-    void dispatch(changeSettings({ coachVolume }));
-    const { focus } = getState().playback;
-    if (focus === 'ducked' || focus === 'interrupted') return;
-    audio.speak({ language: selectSettings(getState()).language, line: 'praise_1' }, coachVolume);
+export const speakLine =
+  (line: CoachLine): Thunk =>
+  (_dispatch, getState, { audio }) => {
+    const { language, coachVolume } = selectSettings(getState());
+    audio.speak({ language, line }, coachVolume);
   };
+
+/** Plays a line at the coach's volume, unless another app is speaking. */
+export const auditionCoach = (): Thunk => (dispatch, getState) => {
+  const { focus } = getState().playback;
+  if (focus === 'none' || focus === 'held') dispatch(speakLine('praise_1'));
+};
 
 export const deleteAllData =
   (): Thunk<Promise<void>> =>

@@ -1,3 +1,4 @@
+import { startOfDay } from 'date-fns/startOfDay';
 import { subWeeks } from 'date-fns/subWeeks';
 
 import { MIN_TRIP_S } from '@/constants/drive';
@@ -5,6 +6,7 @@ import { PROGRESS_WEEKS } from '@/constants/limits';
 import { closeTrip } from '@/engine/drive/trip';
 import type { Trip } from '@/engine/drive/types';
 
+import { deviceChanged } from '../slices/device';
 import { notify } from '../slices/notices';
 import type { Thunk } from '../types';
 
@@ -41,10 +43,14 @@ export const deleteTrip =
     if (written) dispatch(notify('success', i18n.t('notices.tripDeleted')));
   };
 
+/** Brings the progress chart up to today, and reads the trips that it needs. */
 export const readRecentWeeks =
-  (): Thunk<Promise<boolean>> =>
-  (_dispatch, _getState, { vault, clock }) =>
-    vault.read(({ archive }) => archive.readSince(subWeeks(clock.now(), PROGRESS_WEEKS).getTime()));
+  (): Thunk =>
+  (dispatch, _getState, { vault, clock }) => {
+    const todayMs = startOfDay(clock.now()).getTime();
+    dispatch(deviceChanged({ todayMs }));
+    void vault.read(({ archive }) => archive.readSince(subWeeks(todayMs, PROGRESS_WEEKS).getTime()));
+  };
 
 export const readOlderTrips =
   (): Thunk<Promise<boolean>> =>

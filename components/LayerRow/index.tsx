@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '@/components/AppText';
+import Icon from '@/components/Icon';
+import OnOffSwitch from '@/components/OnOffSwitch';
+import VolumeSlider from '@/components/VolumeSlider';
+import { SOUND_ICONS } from '@/constants/icons';
+import { GAP, MIN_TARGET, RADIUS } from '@/constants/layout';
+import { useTheme } from '@/context/theme';
+import type { Layer } from '@/engine/mix/types';
+
+export type LayerRowProps = { layer: Layer; onChange(layer: Layer): void };
+
+/** One sound of the Mixer. Moving the slider of a sound that is off switches it on. */
+function LayerRow({ layer, onChange }: LayerRowProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { soundId, enabled, volume } = layer;
+  const sound = t(`sounds.${soundId}`);
+
+  return (
+    <View style={[styles.row, { borderBottomColor: colors.rule }]}>
+      <View style={[styles.badge, { backgroundColor: enabled ? colors.tint : colors.fill }]}>
+        <Icon name={SOUND_ICONS[soundId]} color={enabled ? colors.onTint : colors.muted} />
+      </View>
+      <View style={styles.middle}>
+        <View style={styles.labels}>
+          <AppText weight="medium" style={styles.name}>
+            {sound}
+          </AppText>
+          <AppText size="small" color="muted" figures>
+            {volume}
+          </AppText>
+        </View>
+        <VolumeSlider
+          label={t('mixer.volumeOf', { sound })}
+          value={volume}
+          dimmed={!enabled}
+          onChange={(next) => next !== volume && onChange({ soundId, enabled: true, volume: next })}
+        />
+      </View>
+      <OnOffSwitch label={sound} value={enabled} onChange={(on) => onChange({ ...layer, enabled: on })} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.medium, borderBottomWidth: 1 },
+  badge: {
+    width: MIN_TARGET,
+    height: MIN_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+  },
+  middle: { flex: 1 },
+  labels: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: GAP.small,
+    marginTop: GAP.medium,
+    marginBottom: -4,
+  },
+  name: { flex: 1 },
+});
+
+export default LayerRow;
