@@ -11,8 +11,16 @@ export function createDeviceCar(): CarMedia {
     setCard: (card) => native.setCard(card),
     showNotice: (text) => native.showNotice(text),
     connection: () => native.getConnection(),
-    onConnection: (listener) =>
-      removing(native.addListener('onConnection', ({ connection }) => listener(connection))),
+    onConnection(listener) {
+      let last = native.getConnection();
+      return removing(
+        native.addListener('onConnection', ({ connection }) => {
+          if (connection === last) return;
+          last = connection;
+          listener(connection);
+        }),
+      );
+    },
     onCommand: (listener) => removing(native.addListener('onCommand', listener)),
   };
 }

@@ -1,6 +1,8 @@
 import { AppState } from 'react-native';
 import { AudioManager } from 'react-native-audio-api';
 
+import { createChannel } from '@/utils/channel';
+
 import type { AudioFocus, FocusChange } from './types';
 
 /** After a call or Siri, the app can be back in front a moment before the interruption ends. */
@@ -8,14 +10,14 @@ const LATE_END_MS = 3000;
 
 /** iOS. The audio library owns the session, and the system does the ducking. */
 export function createSessionFocus(): AudioFocus {
-  const listeners = new Set<(change: FocusChange) => void>();
+  const changes = createChannel<FocusChange>();
   let state: 'released' | 'held' | 'interrupted' = 'released';
   let lateEnd: ReturnType<typeof setTimeout> | undefined;
 
   function enter(next: typeof state, change?: FocusChange) {
     clearTimeout(lateEnd);
     state = next;
-    if (change) listeners.forEach((listener) => listener(change));
+    if (change) changes.emit(change);
   }
 
   AudioManager.observeAudioInterruptions(true);
@@ -47,9 +49,6 @@ export function createSessionFocus(): AudioFocus {
     },
     // The session stays active: ending it would cut the fade short and give up the car's Play button.
     release: () => enter('released'),
-    onChange(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onChange: changes.subscribe,
   };
 }
