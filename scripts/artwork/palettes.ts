@@ -45,7 +45,7 @@ export const PALETTES: Record<World, Record<Weather, Palette>> = {
     storm: {
       sky: ['#0B1524', '#1A2F45', '#365A6B', '#6F9799'],
       cloud: ['#5B7C92', '#0B1524'],
-      land: ['#47707B', '#2D535F', '#193A45', '#0D252F', '#040F16'],
+      land: ['#3A606F', '#274A58', '#193A45', '#0D252F', '#040F16'],
       water: ['#8FB4B8', '#3F6877', '#1A3948'],
       lit: '#356660',
       light: '#E6F6FF',
@@ -57,7 +57,7 @@ export const PALETTES: Record<World, Record<Weather, Palette>> = {
       cloud: ['#FFF7E6', '#F9CDB4'],
       land: ['#D9C2B4', '#8A9FAA', '#4A7185', '#234B63', '#0B2940'],
       water: ['#9ADBD6', '#2FB5BE', '#0C7F9E', '#064468'],
-      lit: '#FBC48E',
+      lit: '#FFB98A',
       light: '#FFFBEA',
     },
     breezy: {
@@ -87,7 +87,7 @@ export const PALETTES: Record<World, Record<Weather, Palette>> = {
   },
   mountain: {
     clear: {
-      sky: ['#5C6FC4', '#A79BDB', '#F6BFC6', '#FFDDB0'],
+      sky: ['#5C6FC4', '#A79BDB', '#EFAFC4', '#FFCBAE'],
       cloud: ['#FFEBDD', '#E3AECB'],
       land: ['#D8B7D6', '#9B8BC8', '#645FA6', '#383A78', '#14173F'],
       water: ['#FBD9CF', '#9CA6E0', '#4A56A4'],

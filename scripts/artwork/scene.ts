@@ -32,6 +32,7 @@ export function sceneOf(world: World, weather: Weather) {
   return {
     weather,
     ...CONDITIONS[weather],
+    snowing: world === 'mountain' && weather === 'storm',
     ...colours,
     sky: ramp(sky),
     cloud: ramp(cloud),

@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { curveBasis, line } from 'd3-shape';
+import { line } from 'd3-shape';
 
 import { seeded, times } from './random';
 
@@ -19,7 +19,6 @@ export const points = (text: string) => text.split(' ').map((pair) => pair.split
 
 export const polyline = (outline: Point[]) => line().digits(1)(outline) ?? '';
 export const polygon = (outline: Point[]) => `${polyline(outline)}Z`;
-export const curve = (outline: Point[]) => line().curve(curveBasis)(outline) ?? '';
 export const box = (x: number, y: number, width: number, height: number) =>
   `M${x} ${y}h${width}v${height}h${-width}Z`;
 export const oval = (x: number, y: number, rx: number, ry = rx) =>

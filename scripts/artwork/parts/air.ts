@@ -43,8 +43,8 @@ export function blizzard(scene: Scene): Markup {
     }).join('');
   return group(
     { transform: 'rotate(17)' },
-    times(30, () => glow(...anywhere(), between(260, 520), between(14, 60), scene.light, 0.17)),
-    fill(flakes(1500, 1.3, 2), scene.light, 0.5),
+    times(30, () => glow(...anywhere(), between(260, 520), between(20, 80), scene.water(0), 0.32)),
+    fill(flakes(1900, 1.3, 2), scene.light, 0.5),
     fill(flakes(150, 0.9, 34), scene.light, 0.3),
     fill(flakes(380, 2.6, 1.8), scene.light, 0.85),
     times(60, () => glow(...anywhere(), 17, 9, scene.light, 0.7)),

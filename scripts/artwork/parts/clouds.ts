@@ -1,45 +1,38 @@
-import { box, heightOf, lens, oval, points, smooth, steps, WIDTH, type Point } from '../lib/geometry';
+import { box, lens, lerp, oval, steps, WIDTH, type Point } from '../lib/geometry';
 import { seeded, times, type Random } from '../lib/random';
-import { blurred, clipped, fill, group, vertical, type Markup } from '../lib/svg';
-import { mix, type Scene } from '../scene';
+import { clipped, fill, group, vertical, type Markup } from '../lib/svg';
+import type { Scene } from '../scene';
 
-/** A round of cloud with smaller rounds along its edge. */
-const billow = ({ between }: Random, x: number, y: number, radius: number, stretch: number) =>
-  oval(x, y, radius * stretch, radius) +
-  times(9, () => {
-    const angle = between(0, 2 * Math.PI);
-    const size = radius * between(0.25, 0.45);
+/** A round of cloud with smaller rounds along its upper edge. */
+const billow = ({ between }: Random, x: number, y: number, radius: number) =>
+  oval(x, y, radius * 1.2, radius) +
+  steps(7, (t) => {
+    const angle = Math.PI * t + between(-0.15, 0.15);
     return oval(
-      x + Math.cos(angle) * radius * stretch * 0.78,
-      y + Math.sin(angle) * radius * 0.78,
-      size * stretch,
-      size,
+      x + Math.cos(angle) * radius,
+      y - Math.sin(angle) * radius * 0.8,
+      radius * between(0.24, 0.46),
     );
+  }).join('');
+
+/** Billows piled on a base, highest near the middle. */
+const heap = (random: Random, [x, y]: Point, width: number, height: number) =>
+  steps((width / height) * 3.6, (t) => {
+    const radius = height * (0.1 + 0.42 * Math.sin(Math.PI * t ** 1.2) ** 2) * random.between(0.6, 1.05);
+    return billow(random, x + (t - 0.5) * width, y - radius * random.between(0.2, 0.9), radius);
   }).join('');
 
 /** A fair-weather cloud standing on its flat base. */
 export function cumulus(scene: Scene, [x, y]: Point, width: number, height: number): Markup {
   const random = seeded(x + y);
-  const heap = (rise: number, shift: number) =>
-    steps(15, (t) => {
-      const radius = rise * (0.08 + 0.5 * Math.sin(Math.PI * t ** 1.2) ** 2) * random.between(0.6, 1.1);
-      return billow(
-        random,
-        x + shift + (t - 0.5) * width,
-        y - radius * random.between(0.2, 0.9),
-        radius,
-        1.2,
-      );
-    }).join('');
-  const tone = (top: number, base: number) =>
-    vertical(y - height, y, [0, scene.cloud(top)], [1, scene.cloud(base)]);
+  const layer = (shift: number, rise: number) =>
+    fill(
+      heap(random, [x + shift, y], width, rise),
+      vertical(y - rise, y, [0.1, scene.cloud(0)], [1, scene.cloud(0.7)]),
+    );
   return group(
-    { opacity: 0.92 },
-    clipped(
-      box(0, 0, WIDTH, y),
-      fill(heap(height, 0), tone(0, 0.4)),
-      fill(heap(height * 0.55, width * 0.06), tone(0, 0.75)),
-    ),
+    { opacity: 0.94 },
+    clipped(box(0, 0, WIDTH, y), layer(0, height), layer(width * 0.06, height * 0.55)),
     fill(lens(x, y - 1, width * 0.75, 5) + lens(x + width * 0.25, y + 14, width * 0.4, 3), scene.cloud(0.7)),
   );
 }
@@ -55,28 +48,23 @@ export function wisps(scene: Scene, horizon: number): Markup {
   });
 }
 
-/** A ceiling of cloud in banks, darker overhead and lifting over the middle of the picture. */
-export function ceiling(scene: Scene, base: number): Markup {
-  const arch = heightOf(smooth(points('0,30 300,10 600,-40 900,0 1200,40')));
-  return steps(4, (nearness) => {
-    const random = seeded(20 + nearness * 4);
-    const y = base - 30 - nearness ** 1.2 * (base - 30);
-    const radius = 22 + nearness * 42;
-    const bank =
-      box(-50, -100, WIDTH + 100, y + 60) +
-      steps(WIDTH / radius, (t) => {
-        const x = t * WIDTH;
-        const top = y + arch(x) + random.noise(t * 3) * 30;
-        return (
-          billow(random, x, top, radius * random.between(0.7, 1.2), 1.8) +
-          box(x - radius, -100, radius * 2, top + 100)
-        );
-      }).join('');
-    const body = mix(scene.sky(0.6), scene.cloud(0.35 + nearness * 0.65), 0.4 + nearness * 0.6);
-    const belly = mix(body, scene.cloud(0), 0.4);
-    return blurred(
-      scene.weather === 'rain' ? 4 : 1.2,
-      fill(bank, vertical(y - 30, y + radius * 1.8, [0, body], [1, belly])),
-    );
-  });
+/** A heavy cloud, pale on top and dark beneath, whose base dissolves into rain. */
+function nimbus(scene: Scene, [x, y]: Point, height: number, gloom: number): Markup {
+  const belly = scene.cloud(gloom);
+  return fill(
+    heap(seeded(x + y), [x, y], 700, height) + lens(x, y - 6, 500, height * 0.36),
+    vertical(y - height, y + 6, [0, scene.cloud(gloom - 0.6)], [0.62, belly, 0.95], [1, belly, 0]),
+  );
+}
+
+/** Banks of heavy cloud down to `base`. `within` is drawn behind the lowest bank. */
+export function ceiling(scene: Scene, base: number, within: Markup = false): Markup {
+  const { between } = seeded(31);
+  const banks = times(4, (row) =>
+    times(4 - (row % 2), (column) => {
+      const x = (column + (row % 2) / 2) * 460 - 90 + between(-50, 50);
+      return nimbus(scene, [x, lerp(80, base, row / 3) + between(-22, 22)], 180 - row * 20, 1 - row * 0.08);
+    }),
+  );
+  return [banks.slice(0, -1), within, banks.slice(-1)];
 }

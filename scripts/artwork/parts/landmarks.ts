@@ -1,4 +1,4 @@
-import { box, oval, placed, WIDTH, type Point } from '../lib/geometry';
+import { box, lens, oval, placed, WIDTH, type Point } from '../lib/geometry';
 import { times } from '../lib/random';
 import { blurred, clipped, fill, glow, group, masked, stroke, vertical, type Markup } from '../lib/svg';
 import { CORAL, LAMP, mix, type Scene } from '../scene';
@@ -15,8 +15,8 @@ export function lighthouse(scene: Scene, foot: Point, scale: number): Markup {
       blurred(
         3,
         clipped(
-          'M0 -119L-680 -200V-30L0 -113L300 -85V-150Z',
-          glow(0, -116, 720, 400, LAMP, 0.35 + scene.wind * 0.35),
+          'M0 -119L-480 -170V-62L0 -113L480 -62V-170Z',
+          glow(0, -116, 480, 400, mix(LAMP, scene.light, 0.3), 0.8),
         ),
       ),
     fill(box(14, -22, 56, 24), mix(wall, scene.land(0.4), 0.25)),
@@ -82,3 +82,13 @@ export const stag = (foot: Point, scale: number, colour: string): Markup =>
     fill(STAG, colour),
     stroke(ANTLERS, colour, 1.7),
   );
+
+export const sailboat = (scene: Scene, at: Point): Markup => [
+  fill(lens(at[0] - 12, at[1] + 1, 48, 2.5), scene.light, 0.6),
+  group(
+    placed(at, 1, scene.wind * 14),
+    fill('M-2 -12V-78Q-12 -40 -28 -12Z', scene.light),
+    fill('M1 -12V-70Q22 -42 25 -12Z', CORAL),
+    fill('M-28 -9H31L21 0H-23ZM-1.5 -80H0.5V-9H-1.5Z', scene.land(0.8)),
+  ),
+];

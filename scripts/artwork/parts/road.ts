@@ -4,6 +4,7 @@ import { CORAL, LAMP, mix, type Scene } from '../scene';
 
 /** How much flat ground is squashed by being seen from the side. */
 const FORESHORTENING = 0.3;
+const ASPHALT = '#22384C';
 
 /** A road along `course`, from far to near, that widens to `width` as it comes down the picture. */
 export function road(scene: Scene, course: Point[], width: number): Markup {
@@ -33,10 +34,11 @@ export function road(scene: Scene, course: Point[], width: number): Markup {
         sections.filter((section) => section.dash === dash),
       ),
     );
-  const sheen = (amount: number) => mix(scene.land(0.8), scene.sky(0.95), amount);
+  const sheen = (amount: number) =>
+    mix(mix(scene.land(0.85), ASPHALT, 0.5), scene.sky(0.5 + amount * 0.35), amount);
   return [
     fill(strip(-1.14, 1.14), scene.land(0.8), 0.35),
-    fill(strip(-1, 1), vertical(top, bottom, [0, sheen(1)], [0.4, sheen(0.66)], [1, sheen(0.14)])),
+    fill(strip(-1, 1), vertical(top, bottom, [0, sheen(1)], [0.35, sheen(0.6)], [1, sheen(0.08)])),
     fill(strip(-0.92, -0.885) + strip(0.885, 0.92), scene.light, 0.5),
     fill(dashes.join(''), scene.light, 0.85),
   ];

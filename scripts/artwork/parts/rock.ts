@@ -61,7 +61,7 @@ export function peak(scene: Scene, skyline: Point[], snowLine: number, depth: nu
     faces(mix(scene.land(depth), scene.lit, 0.35), scene.land(depth + 0.14)),
     clipped(
       polygon([[left, 0], ...roughen(snowEdge, 2.5, left), [right, 0]]),
-      faces(mix(scene.lit, scene.light, 0.45), mix(scene.land(depth * 0.7), scene.water(0.4), 0.45)),
+      faces(mix(scene.lit, scene.light, 0.8), mix(scene.land(depth * 0.7), scene.water(0.4), 0.45)),
     ),
     fill(
       box(0, top, WIDTH, rise + 600),
@@ -76,8 +76,16 @@ export function peak(scene: Scene, skyline: Point[], snowLine: number, depth: nu
   );
 }
 
+type Stone = {
+  depth: number;
+  /** The width of a buttress. */
+  grain: number;
+  /** How much light the faces catch, from 0 to 1. */
+  light: number;
+};
+
 /** A cliff that fills `outline` with tiers of buttresses, lit from the left. */
-export function cliff(scene: Scene, outline: Point[], depth: number, grain: number): Markup {
+export function cliff(scene: Scene, outline: Point[], { depth, grain, light }: Stone): Markup {
   const { left, right, top, bottom } = boundsOf(outline);
   const { between, noise } = seeded(left + top);
   const shape = polygon(roughen(outline, 2, left));
@@ -85,7 +93,7 @@ export function cliff(scene: Scene, outline: Point[], depth: number, grain: numb
     const [width, height] = [grain * between(0.5, 1.3), grain * between(3, 5.5)];
     const crown: Point = [x, y];
     const edge = roughen(
-      [crown, [x + width * between(-0.2, 0.3), y + height * 0.4], [x - width * 0.2, y + height]],
+      [crown, [x + width * between(-0.15, 0.15), y + height * 0.4], [x - width * 0.2, y + height]],
       2,
       x,
     );
@@ -104,7 +112,8 @@ export function cliff(scene: Scene, outline: Point[], depth: number, grain: numb
       ]);
     const fading = (colour: string) =>
       vertical(y, y + height, [0, colour], [0.45, colour, 0.8], [1, colour, 0]);
-    const sunlight = (0.36 + noise(x / 130, y / 200) * 0.2) * (1.2 - (0.8 * (y - top)) / (bottom - top));
+    const sunlight =
+      light * (1 + noise(x / 130, y / 200) * 0.35) * (1.2 - (0.8 * (y - top)) / (bottom - top));
     return [
       fill(flank(-1), fading(mix(scene.land(depth), scene.lit, sunlight))),
       fill(flank(1), fading(scene.land(depth + between(0.02, 0.14)))),

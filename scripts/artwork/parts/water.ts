@@ -1,6 +1,6 @@
-import { below, box, HEIGHT, lens, lerp, oval, polygon, steps, WIDTH, type Point } from '../lib/geometry';
+import { box, HEIGHT, lens, lerp, oval, polygon, steps, WIDTH, type Point } from '../lib/geometry';
 import { seeded, times } from '../lib/random';
-import { clipped, fill, glow, masked, vertical, type Markup } from '../lib/svg';
+import { clipped, fill, glow, group, vertical, type Markup } from '../lib/svg';
 import { mix, type Scene } from '../scene';
 
 /** The path of light that the sun, or the brightest cloud, lays on water beneath `x`. */
@@ -15,71 +15,20 @@ export function glitter(scene: Scene, x: number, top: number, bottom: number): M
   });
 }
 
-export function lake(scene: Scene, top: number, bottom: number): Markup {
+/** The mirror image of what stands at `waterline`, fainter as the wind rises. */
+export const reflection = (scene: Scene, waterline: number, subject: Markup) =>
+  group({ transform: `matrix(1 0 0 -0.7 0 ${waterline * 1.7})`, opacity: 0.45 - scene.wind * 0.2 }, subject);
+
+export function lake(scene: Scene, top: number, bottom: number, reflections: Markup): Markup {
   const { between } = seeded(bottom);
   const ripples = times(50 + scene.wind * 110, () =>
     lens(between(0, WIDTH), between(top + 3, bottom), between(14, 70), between(0.6, 1.5)),
   );
+  const surface = box(0, top, WIDTH, HEIGHT);
   return [
-    fill(
-      box(0, top, WIDTH, HEIGHT),
-      vertical(top, bottom, [0, scene.water(0)], [0.5, scene.water(0.5)], [1, scene.water(1)]),
-    ),
+    fill(surface, vertical(top, bottom, [0, scene.water(0)], [0.5, scene.water(0.5)], [1, scene.water(1)])),
+    clipped(surface, reflections),
     fill(ripples.join(''), scene.light, 0.3),
-  ];
-}
-
-/** One wave across the whole sea; `nearness` runs from 0 at the horizon to 1 at the foot of the picture. */
-export function wave(scene: Scene, horizon: number, nearness: number): Markup {
-  const { between, noise, rough } = seeded(nearness * 97);
-  const scale = 0.03 + nearness ** 2;
-  const level = horizon + 4 + nearness ** 2.1 * (HEIGHT - horizon);
-  const [length, height] = [50 + scale * 430, scale * (34 + scene.wind ** 1.5 * 100)];
-  const offset = between(0, 9);
-  const samples = steps(500, (t) => {
-    const x = lerp(-150, WIDTH + 150, t);
-    const phase = (x / length + offset + noise(x / length / 1.7) * 0.26) * 2 * Math.PI;
-    const lift = ((1 + Math.cos(phase)) / 2) * (0.75 + noise(x / length, 4) * 0.35);
-    const lean = lift ** 3 * height * 0.5 - Math.sin(phase) * length * (0.04 + scene.wind * 0.04);
-    const froth = Math.max(0, lift - 0.58 + scene.wind * 0.3) * (1 + rough(x / (scale * 60 + 6), 9) * 0.8);
-    return {
-      x: x + lean,
-      y: level - lift * height + noise(x / 500, 7) * scale * 22,
-      foam: froth * height * (0.25 + scene.wind * 0.3),
-    };
-  });
-  const contour = (drop: (sample: (typeof samples)[number]) => number) =>
-    samples.map((sample): Point => [sample.x, sample.y + drop(sample)]);
-  const crest = contour(() => 0);
-  const foam = polygon([...crest, ...contour((sample) => sample.foam).reverse()]);
-  const holes = samples
-    .filter((sample) => sample.foam > 7 && between(0, 1) < 0.5)
-    .map(({ x, y, foam: depth }) => {
-      const down = between(0.35, 1);
-      const radius = depth * down * between(0.05, 0.15);
-      return oval(x, y + depth * down, radius * 2, radius);
-    });
-  const veins = times(3, (index) => {
-    const drop = ({ x, y }: { x: number; y: number }) =>
-      (index + 1) * (scale * 13 + (level - y) * 0.2) + noise(x / 120, index * 3) * scale * 7;
-    const swell = (x: number) => Math.max(0, noise(x / (length * 0.4), 20 + index * 3)) * scale * 5;
-    return polygon([...contour(drop), ...contour((sample) => drop(sample) + swell(sample.x)).reverse()]);
-  });
-  return [
-    fill(
-      below(crest),
-      vertical(
-        level - height,
-        level + scale * 50,
-        [0, scene.water(nearness * 0.72 - 0.03)],
-        [1, scene.water(nearness * 0.95 + 0.06)],
-      ),
-    ),
-    fill(veins.join(''), scene.light, 0.2),
-    masked(
-      [fill(foam, 'white'), fill(holes.join(''), 'black')],
-      fill(foam, mix(scene.light, scene.water(0), scene.overcast ? 0.25 : 0.05), 0.92),
-    ),
   ];
 }
 

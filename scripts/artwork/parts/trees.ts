@@ -7,7 +7,7 @@ import { mix, type Scene } from '../scene';
 const swaying =
   (scene: Scene, [x, y]: Point, height: number) =>
   (across: number, up: number): Point => [
-    x + (across + scene.wind * 0.13 * up * up) * height,
+    x + (across + scene.wind * 0.1 * up * up) * height,
     y - (up - scene.wind * across * up * 0.25) * height,
   ];
 
@@ -42,7 +42,7 @@ export function woodedRidge(scene: Scene, ground: Point[], treeHeight: number, d
   const top = Math.min(...ground.map(([, y]) => y));
   return times(3, (row) => {
     const line = ground.map(([x, y]): Point => [x, y + row * treeHeight * 0.55]);
-    const haze = mix(scene.land(depth - 0.12), scene.sky(1), 0.16);
+    const haze = mix(scene.land(depth - 0.12), scene.sky(1), 0.24 * (1 - depth));
     const paint = vertical(
       top - treeHeight * 0.4,
       top + 110 + treeHeight * 1.6,
@@ -53,50 +53,37 @@ export function woodedRidge(scene: Scene, ground: Point[], treeHeight: number, d
   });
 }
 
-/** A near fir, drawn bough by bough, with a rim of light on the side that faces `sun`. */
+/** A near fir, drawn bough by bough, with a rim of light or snow on the side that faces `sun`. */
 export function fir(scene: Scene, foot: Point, height: number, depth: number, sun: Point): Markup {
   const { between } = seeded(foot[0] + height);
   const at = swaying(scene, foot, height);
   const bough = (up: number, sign: number) => {
-    const reach = (0.008 + 0.21 * (1 - up) ** 0.9) * between(0.62, 1.15);
+    const reach = (0.002 + 0.23 * (1 - up)) * between(0.62, 1.15);
     const droop = reach * (between(0.5, 0.75) - up ** 3 * 0.5);
     const spine = (t: number) => up - droop * Math.sin(t * 1.95);
     const needles = steps(2 + (reach * height) / 7, (back) => {
       const t = 1 - back;
-      const hang = (0.009 + reach * 0.2) * Math.min(1, back * 2.6);
+      const hang = (0.004 + reach * 0.27) * Math.min(1, back * 2.6);
       return [
         at(sign * reach * t, spine(t) - hang * between(0.7, 1.35)),
-        at(sign * (reach * t - 0.009), spine(t) - hang * 0.45),
+        at(sign * (reach * t - Math.min(0.009, reach * 0.2)), spine(t) - hang * 0.45),
       ];
     });
     return polygon([...steps(6, (t) => at(sign * reach * t, spine(t))), ...needles.flat()]);
   };
   const shapes = [
     polygon([...steps(10, (t) => at(-0.014 * (1 - t), t)), ...steps(10, (t) => at(0.014 * t, 1 - t))]),
-    ...steps(10 + height / 55, (t) =>
-      [-1, 1].map((sign) => bough(0.97 - 0.74 * t ** 1.2 + between(-0.01, 0.01), sign)),
+    ...steps(17 + height / 80, (t) =>
+      [-1, 1].map((sign) => bough(0.97 - 0.74 * t ** 1.25 + between(-0.014, 0.014) * t, sign)),
     ).flat(),
   ];
   const body = scene.land(depth);
-  const rim = mix(scene.land(depth - 0.25), scene.lit, 0.22);
+  const rim = mix(scene.land(depth - 0.25), scene.lit, scene.snowing ? 0.8 : 0.22);
   return [
     group(
-      { transform: `translate(${Math.sign(sun[0] - foot[0]) * 1.5} -2)` },
+      { transform: `translate(${Math.sign(sun[0] - foot[0]) * 1.5} ${scene.snowing ? -5 : -2})` },
       shapes.map((shape) => fill(shape, rim)),
     ),
     shapes.map((shape) => fill(shape, body)),
   ];
-}
-
-/** A dark bank of long grass that closes the foot of a picture. */
-export function grassBank(scene: Scene, ground: Point[]): Markup {
-  const { between } = seeded(ground.length);
-  const blades = ground.flatMap(([x, y]) =>
-    times(4, () => {
-      const height = between(14, 52);
-      const lean = (between(-0.4, 0.4) + scene.wind * 0.7) * height;
-      return `M${x + between(-9, 9)} ${y + 8}q0 ${-height * 0.6} ${lean} ${-height}q${3 - lean} ${height * 0.4} ${4 - lean} ${height}Z`;
-    }),
-  );
-  return [below(ground), blades.join('')].map((shape) => fill(shape, scene.land(1)));
 }
