@@ -2,8 +2,8 @@ import loops from '@/assets/sounds/loops.json';
 import { combinedGain, fromDb, gainEntries, mapGains } from './levels';
 import type { LayerGains } from './types';
 
-/** The files are at −24 LUFS, so nothing plays above −17. */
-const MAX_COMBINED_GAIN = fromDb(7);
+/** The files are at −24 LUFS, so nothing plays above −17.3. */
+const MAX_COMBINED_GAIN = fromDb(6.7);
 
 /** Counted on the mono files. Spreading them over two channels takes off a further 0.7 dB or more. */
 const MAX_PEAK = 1;

@@ -8,31 +8,31 @@ export const OFF = -40;
 
 /**
  * Every world is a relay: at each calm, some prominent layer is on a stretch that moves about
- * 0.45 dB a point, so that one harsh brake is heard wherever it happens.
+ * 0.4 dB a point, so that one harsh brake is heard wherever it happens.
  */
 // prettier-ignore
 export const WORLD_CURVES: Record<World, Partial<Record<SoundId, Curve>>> = {
   forest: {
-    birds:          [[100, 3], [84, -4], [62, -4], [40, -14], [20, OFF]],
-    streams:        [[100, -2], [84, 1], [70, 0], [32, -1], [8, -12]],
-    rain:           [[84, -14], [48, 1.5], [0, 1.5]],
-    wind:           [[100, -18], [96, -13], [72, -2.5], [20, -3.5], [0, 5]],
-    thunder:        [[62, OFF], [54, -12], [20, 2.5]],
+    birds:          [[100, 3.7], [86, -2], [60, -2.5], [38, -11.5], [20, OFF]],
+    streams:        [[100, -1], [86, 1.3], [32, -1], [8, -11]],
+    rain:           [[82, -13], [48, 0.7]],
+    wind:           [[100, -14], [96, -11], [68, -0.3], [20, -5], [0, 3]],
+    thunder:        [[62, OFF], [54, -12], [20, 1.5]],
   },
   ocean: {
-    seagulls:       [[100, -1], [86, -7.5], [65, -8], [45, -17], [30, OFF]],
-    gentle_waves:   [[100, 2], [62, 0], [34, -12.5], [10, OFF]],
-    sea_breeze:     [[100, -10], [72, 0], [50, -6], [20, -12]],
-    ocean:          [[96, OFF], [86, -14], [50, 1.5], [0, -1]],
-    wind:           [[80, OFF], [60, -14], [32, -11], [0, 3]],
-    crashing_waves: [[62, OFF], [52, -11], [20, 3]],
+    seagulls:       [[100, 0], [86, -6], [65, -7], [45, -16], [30, OFF]],
+    gentle_waves:   [[100, 2.2], [86, 2], [62, 0.5], [34, -11], [10, OFF]],
+    sea_breeze:     [[100, -10], [72, 1.2], [50, -4], [20, -12]],
+    ocean:          [[96, OFF], [86, -12.5], [50, 2], [0, -1.5]],
+    wind:           [[100, -22], [60, -14], [32, -9.5], [0, 3]],
+    crashing_waves: [[62, OFF], [52, -10], [20, 2.8]],
   },
   mountain: {
-    crickets:       [[100, -2], [86, -8.5], [68, -10], [40, OFF]],
-    windchimes:     [[100, -2], [76, -1], [44, -15], [15, OFF]],
-    waterfall:      [[100, 0], [60, -1], [34, -12], [0, -14]],
-    wind:           [[100, -15], [64, 1], [24, -3], [0, 3]],
-    ice_creak:      [[72, OFF], [60, -14], [40, -5], [0, -3]],
-    blizzard:       [[60, OFF], [46, -11], [10, 5]],
+    crickets:       [[100, -1.5], [86, -7.5], [66, -9], [40, OFF]],
+    windchimes:     [[100, -1.5], [78, -0.5], [44, -14.5], [15, OFF]],
+    waterfall:      [[80, 1], [30, -1.5], [0, -14]],
+    wind:           [[100, -12.5], [66, 1.2], [40, 0], [20, -5], [0, 3]],
+    ice_creak:      [[72, OFF], [62, -12.5], [40, -3.5], [0, -4.5]],
+    blizzard:       [[62, OFF], [52, -9.4], [20, 3.5]],
   },
 };

@@ -1,13 +1,14 @@
 import type { Loop } from './loops';
-import { around, between, type Motion, type Random } from './motion';
+import { around, between, LEVEL_DRIFT, type Motion, type Random } from './motion';
 import type { Track } from './track';
 import type { BedVoicing } from './voicing';
 import type { GraphNode, Param } from './web-audio';
 
 const SIDE_PAN = 0.85;
-const LEVEL_DRIFT = 0.15;
-const SHORTEST_GLIDE_S = 8;
-const LONGEST_GLIDE_S = 24;
+/** Two sides at this gain are as loud as the file. */
+const PER_SIDE = Math.SQRT1_2;
+const SHORTEST_GLIDE_S = 15;
+const LONGEST_GLIDE_S = 45;
 
 /**
  * Makes a mono source wide by letting one side trail the other. Both branches begin with a panner,
@@ -44,7 +45,7 @@ export function wireBed(track: Track, loop: Loop, voicing: BedVoicing, random: R
   breath.connect(track.level.node);
   const glides = [
     wander(track.source.playbackRate, () => around(random, 1, voicing.drift)),
-    wander(breath.gain, () => around(random, 1, LEVEL_DRIFT)),
+    wander(breath.gain, () => PER_SIDE * around(random, 1, LEVEL_DRIFT)),
   ];
 
   return {

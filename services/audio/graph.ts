@@ -37,10 +37,9 @@ export function createAudioGraph({ createContext, loadSound, loadClip, random }:
   const coach = createCoach({ output, bus: duck, dip, loadClip, onError: () => errors.emit('coach') });
   let rebuilt = false;
 
+  /** Each start gets one new context, so that a dead output is not tried without end. */
   function handleOutputLost() {
-    const [sound] = soundscape.wanted();
-    if (!sound) return;
-    if (rebuilt) return errors.emit(sound);
+    if (rebuilt) return soundscape.giveUp();
     rebuilt = true;
     soundscape.restart();
   }

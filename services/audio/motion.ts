@@ -9,6 +9,9 @@ export type Motion = {
   planNext(from: number): number;
 };
 
+/** How far a layer's level strays from its gain, either way. */
+export const LEVEL_DRIFT = 0.15;
+
 export const between = (random: Random, low: number, high: number) => low + (high - low) * random();
 
 export const around = (random: Random, centre: number, reach: number) =>

@@ -22,7 +22,7 @@ export function createOutput(createContext: () => Context, onLost: () => void): 
   const needed = () => held || tracks.size > 0;
 
   function discard() {
-    tracks.forEach((track) => track.cut());
+    tracks.forEach((track) => track.abandon());
     // It is already broken, so a failure to close changes nothing.
     context?.close().catch(() => {});
     context = null;
@@ -46,10 +46,16 @@ export function createOutput(createContext: () => Context, onLost: () => void): 
     }
   }
 
+  /** The system stops a context without asking, for a call say. */
+  function wake() {
+    if (!switching) running = context?.state === 'running';
+    return settle();
+  }
+
   return {
     hold(value) {
       held = value;
-      void settle();
+      void (held ? wake() : settle());
     },
     addTrack(options) {
       const track = createTrack(open(), {
@@ -61,7 +67,7 @@ export function createOutput(createContext: () => Context, onLost: () => void): 
         },
       });
       tracks.add(track);
-      void settle();
+      void wake();
       return track;
     },
   };

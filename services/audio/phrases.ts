@@ -1,11 +1,10 @@
 import { SAMPLE_RATE } from '@/constants/sounds';
 import type { Loop } from './loops';
-import { around, between, type Motion, type Random } from './motion';
+import { around, between, LEVEL_DRIFT, type Motion, type Random } from './motion';
 import type { Track } from './track';
 import type { PhraseVoicing } from './voicing';
 
 const WIDEST_PAN = 0.5;
-const SOFTEST_PHRASE = 0.75;
 const EDGE_S = 0.2;
 const SHORTEST_GAP_S = 0.05;
 const BLOCK_S = 128 / SAMPLE_RATE;
@@ -19,7 +18,8 @@ const midBlock = (time: number) => (Math.floor(time / BLOCK_S) + 0.5) * BLOCK_S;
  */
 export function wirePhrases(track: Track, loop: Loop, voicing: PhraseVoicing, random: Random): Motion {
   const { context, source, level } = track;
-  const { loopS, rests = [0] } = loop;
+  const { loopS } = loop;
+  const rests = loop.rests.length > 0 ? loop.rests : [0];
   const gate = context.createGain();
   const panner = context.createStereoPanner();
   source.connect(gate);
@@ -27,14 +27,16 @@ export function wirePhrases(track: Track, loop: Loop, voicing: PhraseVoicing, ra
   panner.connect(level.node);
   panner.pan.value = around(random, 0, WIDEST_PAN);
 
-  const offsetS = between(random, 0, loopS);
+  const toNextRest = (position: number) =>
+    Math.min(...rests.map((rest) => (rest - position + loopS) % loopS || loopS));
+
+  // It starts inside a phrase, so that a sound that is switched on is heard at once.
+  const opening = rests[Math.floor(random() * rests.length)] ?? 0;
+  const offsetS = (opening + toNextRest(opening) * between(random, 0.2, 0.4)) % loopS;
   let phrase = { time: context.currentTime, position: offsetS, speed: 1, gain: 1 };
   const positionAt = (time: number) => (phrase.position + (time - phrase.time) * phrase.speed) % loopS;
 
-  function nextRestAfter(time: number) {
-    const ahead = Math.min(...rests.map((rest) => (rest - positionAt(time) + loopS) % loopS));
-    return midBlock(time + ahead / phrase.speed);
-  }
+  const nextRestAfter = (time: number) => midBlock(time + toNextRest(positionAt(time)) / phrase.speed);
 
   return {
     offsetS,
@@ -45,10 +47,10 @@ export function wirePhrases(track: Track, loop: Loop, voicing: PhraseVoicing, ra
       source.playbackRate.setValueAtTime(0, rest);
 
       phrase = {
-        time: midBlock(rest + between(random, SHORTEST_GAP_S, voicing.gapS)),
+        time: midBlock(rest + SHORTEST_GAP_S + voicing.gapS * random() ** 2),
         position: positionAt(rest),
         speed: around(random, 1, voicing.drift),
-        gain: between(random, SOFTEST_PHRASE, 1),
+        gain: around(random, 1, LEVEL_DRIFT),
       };
       source.playbackRate.setValueAtTime(phrase.speed, phrase.time);
       panner.pan.setValueAtTime(around(random, 0, WIDEST_PAN), phrase.time);

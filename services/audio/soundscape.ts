@@ -59,9 +59,10 @@ export function createSoundscape({ output, bus, random, loadSound, onError }: Op
   function dropFaded() {
     for (const [sound, { layer }] of slots) {
       if (sound in gains || layer?.level.value()) continue;
-      layer?.cut();
+      layer?.fadeOut(0);
       slots.delete(sound);
       freeUnused();
+      if (slots.size === 0) output.hold(false);
     }
   }
 
@@ -73,8 +74,9 @@ export function createSoundscape({ output, bus, random, loadSound, onError }: Op
       if (gain !== (gains[sound] ?? 0)) layer?.level.moveTo(gain, gusting ? fadeS * GUST_RISE : fadeS);
     }
     gains = next;
-    for (const sound of wanted()) if (!slots.has(sound)) void enter(sound, entryS);
-    output.hold(true);
+    const joining = wanted().filter((sound) => !slots.has(sound));
+    for (const sound of joining) void enter(sound, entryS);
+    if (joining.length > 0) output.hold(true);
     dropFaded();
     freeUnused();
   }
@@ -89,7 +91,6 @@ export function createSoundscape({ output, bus, random, loadSound, onError }: Op
   return {
     play,
     pause,
-    wanted,
     preload(sounds: SoundId[]) {
       preloaded = sounds;
       freeUnused();
@@ -101,9 +102,14 @@ export function createSoundscape({ output, bus, random, loadSound, onError }: Op
     },
     /** Starts whatever was playing afresh. */
     restart() {
-      if (slots.size === 0) return;
       slots.clear();
       play(gains, FADE_IN_S);
+    },
+    /** Counts every sound in use as failed, and reports the first. */
+    giveUp() {
+      for (const sound of slots.keys()) slots.set(sound, {});
+      const [first] = wanted();
+      if (first) onError(first);
     },
   };
 }

@@ -7,10 +7,10 @@ export type Track = {
   context: Context;
   source: Source;
   level: Fader;
-  /** Fades to silence, then stops. */
+  /** Fades, stops, and only then disconnects: natively a source is freed once it has rendered its end. */
   fadeOut(seconds: number): void;
-  /** Stops and leaves the graph now. */
-  cut(): void;
+  /** Leaves the graph now, for a context that will never render again. */
+  abandon(): void;
 };
 
 export type TrackOptions = {
@@ -37,20 +37,15 @@ export function createTrack(context: Context, { buffer, bus, gain, onGone }: Tra
     onGone?.();
   }
 
-  function cut() {
-    if (phase === 'playing') source.stop(context.currentTime);
-    leave();
-  }
-
   function fadeOut(seconds: number) {
     if (phase !== 'playing') return;
-    // A context that the system has stopped, for a call say, would never finish the fade.
-    if (context.state !== 'running') return cut();
     phase = 'fading';
-    level.moveTo(0, seconds);
-    source.stop(context.currentTime + seconds);
+    // A context that the system has stopped, for a call say, would play the fade when it next starts.
+    const fadeS = context.state === 'running' ? seconds : 0;
+    level.moveTo(0, fadeS);
+    source.stop(context.currentTime + fadeS);
   }
 
   source.onEnded = leave;
-  return { context, source, level, fadeOut, cut };
+  return { context, source, level, fadeOut, abandon: leave };
 }

@@ -21,7 +21,7 @@ export type Source = GraphNode & {
   loopStart: number;
   loopEnd: number;
   readonly playbackRate: Param;
-  onEnded?: ((event: never) => void) | null;
+  onEnded?: ((event: object) => void) | null;
   start(time: number, offset?: number): void;
   stop(time: number): void;
 };
