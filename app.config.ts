@@ -59,6 +59,8 @@ export default function appConfig({ config }: { config: ExpoConfig }): ExpoConfi
     ...config,
     icon: image('icon'),
     android: { ...config.android, adaptiveIcon },
+    // CarPlay needs multiple scenes, with which an iPad would open several windows.
+    ios: carPlay ? { ...config.ios, supportsTablet: false } : config.ios,
     plugins: LIBRARY_PLUGINS,
   };
   config = withCarMedia(config, { catalogue, automotive, carPlay });

@@ -35,6 +35,13 @@ function scenes(project: Project) {
   ]);
 }
 
+/** Xcode's numbers, in which 1 is the iPhone and 2 the iPad. */
+function deviceFamilies(project: Project) {
+  const settings = project.read(`${APP}.xcodeproj/project.pbxproj`);
+  const found = [...settings.matchAll(/TARGETED_DEVICE_FAMILY = "?([\d,]+)/g)];
+  return [...new Set(found.map(([, families]) => families))];
+}
+
 export function checkIos(project: Project): void {
   it('runs sound and location in the background', () => {
     assert.deepEqual(info(project).UIBackgroundModes.sort(), ['audio', 'location']);
@@ -93,6 +100,11 @@ export function checkIosPhone(project: Project): void {
     assert.deepEqual(scenes(project), [PHONE_SCENE]);
     assert.deepEqual(entitlements(project), []);
   });
+
+  it('runs on an iPad too, in one window', () => {
+    assert.deepEqual(deviceFamilies(project), ['1,2']);
+    assert.equal(info(project).UIApplicationSceneManifest.UIApplicationSupportsMultipleScenes, false);
+  });
 }
 
 export function checkCarPlay(project: Project): void {
@@ -101,6 +113,10 @@ export function checkCarPlay(project: Project): void {
     assert.match(project.read('modules/car-media/ios/CarSceneDelegate.swift'), /@objc\(CarSceneDelegate\)/);
     assert.equal(info(project).UIApplicationSceneManifest.UIApplicationSupportsMultipleScenes, true);
     assert.deepEqual(entitlements(project), [['com.apple.developer.carplay-audio', true]]);
+  });
+
+  it('is for the iPhone alone', () => {
+    assert.deepEqual(deviceFamilies(project), ['1']);
   });
 
   it('compiles in the start of JavaScript for a launch from the car', () => {
