@@ -1,11 +1,11 @@
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { AudioManager } from 'react-native-audio-api';
 
 import native from '@/modules/car-media';
 import { createDeviceFocus } from '@/services/focus/device';
 
 jest.mock('expo', () => jest.requireActual('./expo-stand-in'));
-jest.mock('react-native', () => ({ Platform: {}, AppState: { addEventListener: jest.fn() } }));
+jest.mock('react-native', () => ({ Platform: {} }));
 jest.mock('react-native-audio-api', () => ({
   AudioManager: {
     observeAudioInterruptions: jest.fn(),
@@ -40,15 +40,12 @@ describe('on iOS', () => {
   const system = (name, event) => new Map(AudioManager.addSystemEventListener.mock.calls).get(name)(event);
   const begin = () => system('interruption', { type: 'began', shouldResume: false });
   const end = (shouldResume) => system('interruption', { type: 'ended', shouldResume });
-  const appBecomes = (state) => AppState.addEventListener.mock.calls[0][1](state);
 
   beforeEach(async () => {
-    jest.useFakeTimers();
     launch('ios');
     AudioManager.setAudioSessionActivity.mockResolvedValue();
     expect(await focus.request()).toBe(true);
   });
-  afterEach(() => jest.useRealTimers());
 
   test('a session that cannot start is a refusal', async () => {
     AudioManager.setAudioSessionActivity.mockRejectedValue(new Error('Insufficient priority'));
@@ -79,22 +76,13 @@ describe('on iOS', () => {
     expect(heard).toEqual(['outputLost']);
   });
 
-  test('an interruption that never ends becomes a loss once the app is back in front', () => {
+  test('asking again takes the session back from an interruption that never ends', async () => {
     begin();
-    appBecomes('background');
-    jest.runAllTimers();
-    expect(heard).toEqual(['interrupt']);
-    appBecomes('active');
-    jest.runAllTimers();
-    expect(heard).toEqual(['interrupt', 'loss']);
-  });
-
-  test('a call that ends just after the app returns still resumes', () => {
+    focus.release();
+    expect(await focus.request()).toBe(true);
+    expect(AudioManager.setAudioSessionActivity.mock.calls).toEqual([[true], [true]]);
+    end(false);
     begin();
-    appBecomes('active');
-    jest.advanceTimersByTime(1000);
-    end(true);
-    jest.runAllTimers();
-    expect(heard).toEqual(['interrupt', 'regain']);
+    expect(heard).toEqual(['interrupt', 'interrupt']);
   });
 });
