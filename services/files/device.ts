@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FileExchange } from './types';
 
@@ -22,6 +23,9 @@ export const deviceFiles: FileExchange = {
   forgetShared,
   async pick() {
     // Any type of file, since mail and chat apps relabel JSON.
-    return (await File.pickFileAsync({ mimeTypes: '*/*' })).result;
+    const { result: file } = await File.pickFileAsync({ mimeTypes: '*/*' });
+    if (!file || Platform.OS !== 'ios') return file;
+    // Android hands over the user's own file. iOS makes a copy, which must not outlive "Delete all data".
+    return { size: file.size, text: () => file.text().finally(() => file.delete()) };
   },
 };
