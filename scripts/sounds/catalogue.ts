@@ -12,26 +12,26 @@ import { blizzard, seaBreeze, wind } from './recipes/winds';
 
 type Entry = {
   recipe: (loop: Loop) => Signal;
-  /** The loop's length in MP3 frames. Each is a different prime, so that no two loops fall into step. */
+  /** The loop's length in MP3 frames. Primes with no simple ratio, so that no two loops fall into step. */
   frames: number;
   /** The sound comes in phrases, with rests between them. */
   phrased?: true;
 };
 
 export const CATALOGUE: Record<SoundId, Entry> = {
-  birds: { recipe: birds, frames: 1693, phrased: true },
-  streams: { recipe: streams, frames: 587 },
-  rain: { recipe: rain, frames: 653 },
+  birds: { recipe: birds, frames: 1699, phrased: true },
+  streams: { recipe: streams, frames: 599 },
+  rain: { recipe: rain, frames: 659 },
   thunder: { recipe: thunder, frames: 1601, phrased: true },
   wind: { recipe: wind, frames: 1009 },
   seagulls: { recipe: seagulls, frames: 1229, phrased: true },
-  gentle_waves: { recipe: gentleWaves, frames: 1097 },
+  gentle_waves: { recipe: gentleWaves, frames: 1091 },
   crashing_waves: { recipe: crashingWaves, frames: 947 },
-  ocean: { recipe: ocean, frames: 859 },
-  sea_breeze: { recipe: seaBreeze, frames: 691 },
-  windchimes: { recipe: windchimes, frames: 1381, phrased: true },
+  ocean: { recipe: ocean, frames: 863 },
+  sea_breeze: { recipe: seaBreeze, frames: 701 },
+  windchimes: { recipe: windchimes, frames: 1373, phrased: true },
   waterfall: { recipe: waterfall, frames: 479 },
-  crickets: { recipe: crickets, frames: 563 },
-  ice_creak: { recipe: iceCreak, frames: 1153, phrased: true },
+  crickets: { recipe: crickets, frames: 557 },
+  ice_creak: { recipe: iceCreak, frames: 1163, phrased: true },
   blizzard: { recipe: blizzard, frames: 787 },
 };

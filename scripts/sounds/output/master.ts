@@ -3,9 +3,9 @@ import { ease } from '../dsp/curves';
 import { fromDb, scale, toSamples, wrap, type Signal } from '../dsp/signal';
 import { measureLoudness } from './ffmpeg';
 
-export const TARGET_LUFS = -24;
+const TARGET_LUFS = -24;
 
-const CEILING = fromDb(-7);
+const CEILING = fromDb(-7.5);
 const DIP = toSamples(0.012);
 
 /** Rumble below hearing only spends headroom. */

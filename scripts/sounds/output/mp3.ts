@@ -1,6 +1,6 @@
 import { SAMPLE_RATE } from '@/constants/sounds';
 
-import { duration, readLoop, rms, scale, toDb, toSamples, type Signal } from '../dsp/signal';
+import { duration, readLoop, rms, scale, toDb, type Signal } from '../dsp/signal';
 import { encode } from './ffmpeg';
 import { gainToTarget } from './master';
 

@@ -1,6 +1,6 @@
 import type { Loop } from '../dsp/loop';
 import { mix, type Signal } from '../dsp/signal';
-import { MEADOW, outdoors, SHORE, WOOD } from '../dsp/space';
+import { CLIFFS, MEADOW, outdoors, WOOD } from '../dsp/space';
 import { slots } from '../dsp/timing';
 import { stillAir } from '../sources/air';
 import { FAR, flock, MIDDLE, NEAR, type Caller } from '../sources/flock';
@@ -32,35 +32,39 @@ const gull =
 
 /** Six woodland species, near and far. */
 export function birds(loop: Loop): Signal {
-  const songs = flock(loop, WOOD, slots(loop, 11, 0.25), 1, [
+  const songs = flock(loop, WOOD, slots(loop, 10, 0.35), 1, [
     { distance: NEAR, callers: [blackbird, robin, willowWarbler, blackbird, robin].map(songbird) },
     { distance: MIDDLE, callers: [chaffinch, songThrush, songThrush].map(songbird) },
     { distance: FAR, callers: [chiffchaff, blackbird, robin].map(songbird) },
     { distance: FAR, callers: [willowWarbler, chaffinch, blackbird, songThrush].map(songbird) },
   ]);
-  return mix([0, songs], [-23, stillAir(loop)]);
+  const deepWood = flock(loop, WOOD, slots(loop, 17, 0.3), 0, [
+    { distance: FAR, callers: [robin, chaffinch, robin, willowWarbler].map(songbird) },
+    { distance: FAR, callers: [songThrush, chiffchaff, robin].map(songbird) },
+  ]);
+  return mix([0, songs], [-25, deepWood], [-22, stillAir(loop)]);
 }
 
 /** Herring gulls along a cliff. */
 export function seagulls(loop: Loop): Signal {
-  const cries = flock(loop, SHORE, slots(loop, 8, 0.2), 1.4, [
+  const cries = flock(loop, CLIFFS, slots(loop, 8, 0.3), 1.2, [
     { distance: NEAR, callers: [kyow, longCall, mew, kyow, longCall].map(gull) },
     { distance: MIDDLE, callers: [longCall, kyow, chuckle, mew].map(gull) },
     { distance: FAR, callers: [mew, kyow, longCall].map(gull) },
   ]);
-  return mix([0, cries], [-25, stillAir(loop)]);
+  return mix([0, cries], [-23, stillAir(loop)]);
 }
 
 /** A summer meadow at night: a few field crickets close by, and a haze of others behind them. */
 export function crickets(loop: Loop): Signal {
   const distant = mix(
     [0, chorus(loop, FIELD_CRICKET, 16)],
-    [-4, chorus(loop, TREE_CRICKET, 8)],
-    [-7, chorus(loop, GROUND_CRICKET, 8)],
+    [-9, chorus(loop, TREE_CRICKET, 8)],
+    [-6, chorus(loop, GROUND_CRICKET, 8)],
   );
   return mix(
     [0, outdoors(loop, MEADOW, -10, chorus(loop, FIELD_CRICKET, 3))],
-    [-3, outdoors(loop, MEADOW, 2, distant)],
-    [-14, stillAir(loop)],
+    [-6, outdoors(loop, WOOD, 6, distant)],
+    [-15, stillAir(loop)],
   );
 }

@@ -5,10 +5,11 @@ import { slots } from '../dsp/timing';
 import { stillAir } from '../sources/air';
 import { strike } from '../sources/tubes';
 
-/** A pentatonic set, in the order in which the tubes hang round the clapper. */
-const TUBES_HZ = [880, 1397, 1047, 1568, 1175, 1760];
+/** Notes of F major pentatonic, so that any two ring well together. */
+const TUBES_HZ = [880, 1568, 1175, 2093, 1397, 1760];
 const PUFFS = 7;
-const SETTLE_S = 3;
+const SETTLE_S = 2.8;
+const REBOUND_CHANCE = 0.3;
 
 /** Each puff of air swings the clapper from tube to tube, and then they are left to ring out. */
 export function windchimes(loop: Loop): Signal {
@@ -21,9 +22,13 @@ export function windchimes(loop: Loop): Signal {
     for (let t = 0; t < puffS;) {
       const swing = strength * (0.35 + 0.65 * Math.sin(Math.PI * (t / puffS) ** 0.7));
       tube = (tube + random.count(1, TUBES_HZ.length - 1)) % TUBES_HZ.length;
-      addAt(chimes, strike(random, TUBES_HZ[tube]!, swing * random.logBetween(0.4, 1)), startS + t);
+      const force = swing * random.logBetween(0.4, 1);
+      addAt(chimes, strike(random, TUBES_HZ[tube]!, force), startS + t);
+      if (random.chance(REBOUND_CHANCE)) {
+        addAt(chimes, strike(random, TUBES_HZ[tube]!, force / 2), startS + t + random.between(0.05, 0.14));
+      }
       t += random.logBetween(0.06, 0.55) / swing;
     }
   }
-  return mix([0, outdoors(loop, MEADOW, -12, chimes)], [-30, stillAir(loop)]);
+  return mix([0, outdoors(loop, MEADOW, -12, chimes)], [-28, stillAir(loop)]);
 }

@@ -7,11 +7,12 @@ import { FOLIAGE, impacts, SPRAY } from '../sources/impacts';
 
 /** Wind through trees. The leaves rustle in the gusts. */
 export function wind(loop: Loop): Signal {
-  const speed = gusts(loop, 0.2, { hz: 0.11, octaves: 6, persistence: 0.55 });
+  const speed = gusts(loop, 0.17, { hz: 0.09, octaves: 6, persistence: 0.5 });
+  const leaves = impacts(loop, FOLIAGE, { rate: 1500, spreadDb: 4 });
   return mix(
-    [0, rush(loop, speed, { 40: -6, 130: 0, 500: 0, 800: -3, 1300: -10, 3000: -17, 8000: -27, 15_000: -38 })],
-    [-6, sough(loop, speed, [290, 430, 610, 830], 3.5)],
-    [-20, impacts(loop, FOLIAGE, { rate: 350, density: power(speed, 4), spreadDb: 6 })],
+    [0, rush(loop, speed, { 40: -6, 130: -1, 500: 0, 800: -2, 1300: -8, 3000: -17, 8000: -27, 15_000: -36 })],
+    [-4, sough(loop, speed, [290, 430, 610, 830], 4)],
+    [-25, modulate(leaves, power(speed, 3))],
   );
 }
 
@@ -28,13 +29,13 @@ export function seaBreeze(loop: Loop): Signal {
 
 /** A gale over bare rock, which buffets, howls and drives sheets of snow. */
 export function blizzard(loop: Loop): Signal {
-  const speed = gusts(loop, 0.2, { hz: 0.17, octaves: 6, persistence: 0.6 });
+  const speed = gusts(loop, 0.15, { hz: 0.13, octaves: 6, persistence: 0.6 });
   const buffeting = product(speed, flutter(loop, 2, { hz: 1, octaves: 4 }));
   const sheets = product(power(speed, 2), flutter(loop, 2, { hz: 0.7, octaves: 4 }));
   return mix(
     [0, rush(loop, speed, { 40: -2, 100: 0, 400: -2, 1200: -9, 3500: -17, 9000: -23, 15_000: -32 })],
     [-4, wash(loop, { 40: -2, 80: 0, 200: -10, 600: -34, 2000: -60 }, buffeting)],
-    [-2, sough(loop, speed, [310, 455, 640, 980, 1430], 11)],
-    [-20, modulate(impacts(loop, SPRAY, { rate: 2500, spreadDb: 5 }), sheets)],
+    [-4, sough(loop, speed, [330, 410, 590, 1010, 1460, 2150], 10)],
+    [-24, modulate(impacts(loop, SPRAY, { rate: 4000, spreadDb: 3 }), sheets)],
   );
 }

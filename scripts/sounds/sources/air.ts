@@ -30,13 +30,13 @@ export function sough(loop: Loop, speed: Curve, pitchesHz: readonly number[], q:
   const obstacles = pitchesHz.map((hz) => ({
     hz,
     lagS: random.between(0, 0.9),
-    eddy: flutter(loop, 0.4, { hz: 0.5, octaves: 3 }),
-    exposure: flutter(loop, 4, { hz: 0.2, octaves: 3 }),
+    eddy: flutter(loop, 0.5, { hz: 0.4, octaves: 3 }),
+    exposure: flutter(loop, 3.5, { hz: 0.12, octaves: 3 }),
   }));
   return movingNoise(loop, (t) => {
     const tones = obstacles.map(({ hz, lagS, eddy, exposure }) => {
       const local = speed(t - lagS) * eddy(t);
-      return { centreHz: hz * local ** 0.7, strength: ((local ** 2 * exposure(t) * lowestHz) / hz) ** 2 };
+      return { centreHz: hz * local ** 0.45, strength: ((local ** 2 * exposure(t) * lowestHz) / hz) ** 2 };
     });
     return (hz) => {
       let sum = 0;

@@ -9,7 +9,7 @@ export type Caller = (random: Random) => Signal;
 
 type Distance = { levelDb: number; scatteredDb: number; absorption: Colour };
 
-export const NEAR: Distance = { levelDb: 0, scatteredDb: -11, absorption: { 4000: 0, 12_000: -5 } };
+export const NEAR: Distance = { levelDb: 0, scatteredDb: -12, absorption: { 4000: 0, 12_000: -5 } };
 export const MIDDLE: Distance = { levelDb: -6, scatteredDb: -4, absorption: { 2500: 0, 12_000: -12 } };
 export const FAR: Distance = { levelDb: -14, scatteredDb: 3, absorption: { 1500: 0, 5000: -7, 12_000: -24 } };
 

@@ -18,6 +18,7 @@ export const SOIL: Surface = { hz: [250, 1000], q: 1.8, contactS: [0.002, 0.006]
 export const SPRAY: Surface = { hz: [3000, 11_000], q: 1.2, contactS: [0.0005, 0.003] };
 export const OPEN_WATER: Surface = { hz: [400, 3000], q: 0.7, contactS: [0.008, 0.05] };
 export const SHINGLE: Surface = { hz: [1500, 6000], q: 5, contactS: [0.0005, 0.002] };
+export const ICE_SHEET: Surface = { hz: [250, 3500], q: 0.7, contactS: [0.012, 0.04] };
 export const FOLIAGE: Surface = { hz: [1500, 7000], q: 1.2, contactS: [0.004, 0.02] };
 
 /** Small things hitting a surface. Each is a short, rough push on one damped resonance. */

@@ -25,22 +25,22 @@ export function peal(random: Random, seconds: number, buildS: number): Signal {
   const bend = createNoise2D(random.unit);
   const recessions = times(SEGMENTS, (i) => {
     const along = i / SEGMENTS;
-    return Math.exp(1.3 * bend(along * 7, 0.5) + bend(along * 25, 9.5) + 0.7 * bend(along * 90, 19.5));
+    return Math.exp(1.1 * bend(along * 8, 0.5) + 1.1 * bend(along * 28, 9.5) + 0.9 * bend(along * 90, 19.5));
   });
   const depth = total(recessions);
-  const nearBlurS = random.logBetween(0.00012, 0.00025);
+  const nearBlurS = random.logBetween(0.00007, 0.0004);
   const sound = silence(seconds + TAIL_S);
   let progress = 0;
   for (const recession of recessions) {
     progress += recession / depth;
     const atS = progress * seconds + random.between(0, 0.02);
-    const blurS = nearBlurS * 9 ** progress * random.logBetween(0.6, 2.5);
-    const fade = ease(atS / buildS) * Math.exp(-1.6 * progress) * ease((1 - progress) / 0.35);
+    const blurS = nearBlurS * 6 ** progress * random.logBetween(0.6, 2.5);
+    const fade = ease(atS / buildS) * Math.exp(-1.4 * progress) * ease((1 - progress) / 0.35);
     addAt(
       sound,
-      shock(random.logBetween(0.002, 0.014) + 2 * blurS, blurS),
+      shock(random.logBetween(0.001, 0.011) + 2 * blurS, blurS),
       atS,
-      (fade * random.gain(5)) / recession ** 0.2,
+      (fade * random.gain(5)) / recession ** 0.45,
     );
   }
   return sound;

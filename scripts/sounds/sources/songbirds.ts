@@ -5,7 +5,8 @@ import { transpose, type Note, type Song, type Throat } from './voice';
 export const SONGBIRD: Throat = {
   harmonics: 3,
   gainOf: (harmonic) => 0.06 ** (harmonic - 1),
-  tremor: { hz: 130, pitch: 0.009, db: 2.5 },
+  tremor: { hz: 110, pitch: 0.011, db: 2 },
+  attack: 0.25,
 };
 
 /** Slurs up and down, arches, dips and hooks, as ratios to a note's pitch. */
@@ -51,7 +52,7 @@ export const blackbird: Song = (random) => [
 /** Thin high notes that tumble into lower ripples. */
 export const robin: Song = (random) =>
   times(random.count(2, 3), () => [
-    { ...improvise(random, [5200, 7000], [0.12, 0.3], 0.3), gain: 0.45 },
+    { ...improvise(random, [5600, 7600], [0.12, 0.3], 0.3), gain: 0.5 },
     ...trill(random, improvise(random, [2900, 4600], [0.035, 0.08], 0), random.count(3, 5), 0.85),
     { ...improvise(random, [2500, 3800], [0.08, 0.2], 0.4), gapS: random.between(0.05, 0.16) },
   ]).flat();

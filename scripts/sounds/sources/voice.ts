@@ -15,14 +15,18 @@ export type Note = {
   gain?: number;
   /** A fast, regular swing of pitch, heard as a trill or a buzz. */
   warble?: { hz: number; depth: number };
+  /** How hoarse the voice is through the note, from 0 to 1, evenly spaced in time. */
+  rasp?: readonly number[];
 };
 
 export type Throat = {
   harmonics: number;
   /** The strength of a harmonic, counted from 1, when it lies at `hz`. */
-  gainOf: (harmonic: number, hz: number) => number;
+  gainOf: (harmonic: number, hz: number, rasp: number) => number;
   /** How unsteady the voice is: its rate, its share of the pitch, and its depth in level. */
   tremor: { hz: number; pitch: number; db: number };
+  /** The share of a note that it takes to reach full breath. */
+  attack: number;
 };
 
 export type Song = (random: Random) => Note[];
@@ -41,23 +45,25 @@ function glide(points: readonly number[], progress: number): number {
   return b + (x / 2) * (c - a + x * (2 * a - 5 * b + 4 * c - d + x * (3 * (b - c) + d - a)));
 }
 
-function utter(random: Random, { harmonics, gainOf, tremor }: Throat, note: Note): Signal {
+function utter(random: Random, { harmonics, gainOf, tremor, attack }: Throat, note: Note): Signal {
   const noise = createNoise2D(random.unit);
+  const shake = (t: number, lane: number) =>
+    noise(t * tremor.hz, lane) + noise((t * tremor.hz) / 6, lane + 10);
   let phase = 0;
   return sample(note.seconds, (t) => {
     const progress = t / note.seconds;
     const swing = note.warble ? Math.sin(TAU * note.warble.hz * t) : 0;
-    const shake = noise(t * tremor.hz, 0.5) + noise((t * tremor.hz) / 6, 10.5);
-    const hz = glide(note.hz, progress) * (1 + tremor.pitch * shake + (note.warble?.depth ?? 0) * swing);
+    const rasp = note.rasp ? glide(note.rasp, progress) : 0;
+    const wobble = tremor.pitch * (1 + 3 * rasp) * shake(t, 0.5);
+    const hz = glide(note.hz, progress) * (1 + wobble + (note.warble?.depth ?? 0) * swing);
     phase += (TAU * hz) / SAMPLE_RATE;
-    const breath = ease(progress / 0.22) * ease((1 - progress) / 0.35);
+    const breath = ease(progress / attack) * ease((1 - progress) / 0.35);
     let value = 0;
     for (let n = 1; n <= harmonics && n * hz < HIGHEST_HZ; n++) {
       // A voice is brightest at full breath.
-      value += gainOf(n, n * hz) * breath ** (1 + n / 10) * Math.sin(n * phase + n * n);
+      value += gainOf(n, n * hz, rasp) * breath ** (1 + n / 10) * Math.sin(n * phase + n * n);
     }
-    const unsteadiness = noise(t * tremor.hz, 20.5) + noise((t * tremor.hz) / 6, 30.5);
-    return value * (1 + 0.4 * swing) * fromDb(tremor.db * unsteadiness);
+    return value * (1 + 0.4 * swing) * fromDb(tremor.db * (1 + rasp) * shake(t, 20.5));
   });
 }
 

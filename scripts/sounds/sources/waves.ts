@@ -26,7 +26,7 @@ export type Surf = Record<'rise' | 'plunge' | 'tumble' | 'foam' | 'drain', Curve
 
 export function surf(loop: Loop, { waves, sections, peelS, fallS, runS, lull, churnDb }: Swell): Surf {
   const random = loop.nextRandom();
-  const breaks = slots(loop, waves, 0.35).flatMap(({ startS }) => {
+  const breaks = slots(loop, waves, 0.45).flatMap(({ startS }) => {
     const height = random.logBetween(0.55, 1);
     const count = random.count(...sections);
     return times(count, (section) => ({
@@ -35,15 +35,15 @@ export function surf(loop: Loop, { waves, sections, peelS, fallS, runS, lull, ch
       pace: random.logBetween(0.7, 1.4),
     }));
   });
-  const churn = flutter(loop, churnDb, { hz: 1.2, octaves: 5, persistence: 0.8 });
-
-  const stage = (delayS: number, riseS: number, decayS: number) =>
-    tabulate(loop, (t) => {
+  const stage = (delayS: number, riseS: number, decayS: number) => {
+    const churn = flutter(loop, churnDb, { hz: 1, octaves: 5, persistence: 0.8 });
+    return tabulate(loop, (t) => {
       const levels = breaks.map(
         ({ atS, size, pace }) => size * surge(wrap(t - atS - delayS, loop.seconds) * pace, riseS, decayS),
       );
       return Math.hypot(lull, ...levels) * churn(t);
     });
+  };
 
   return {
     rise: stage(-1.5 * runS, 1.8 * runS, runS),
