@@ -23,7 +23,8 @@ export const LIGHT = {
   /** A teal wash, and what is drawn on it. */
   tint: '#D6FAF6',
   onTint: '#0B5F58',
-  danger: '#DD2626',
+  /** Red as text. The buttons' red falls just short of 4.5:1 on the fill. */
+  danger: '#D42020',
   caution: '#FFF4E0',
   onCaution: '#6B4000',
 };

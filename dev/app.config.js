@@ -7,5 +7,5 @@ module.exports = {
   version,
   userInterfaceStyle,
   platforms: ['web'],
-  web: { favicon: '../assets/images/favicon.png' },
+  web: { favicon: require.resolve('../assets/images/favicon.png') },
 };

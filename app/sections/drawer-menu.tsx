@@ -30,7 +30,7 @@ function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const closed = useDrawerStatus() === 'closed';
 
   return (
-    <DrawerContentScrollView aria-hidden={closed}>
+    <DrawerContentScrollView testID="drawer-menu" aria-hidden={closed}>
       <View style={styles.brand}>
         <BrandMark />
       </View>

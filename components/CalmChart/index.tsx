@@ -64,7 +64,6 @@ function CalmChart({ label, runs, marks, durationS, durationLabel }: CalmChartPr
             stroke={TEAL.deep}
             strokeWidth={2}
           />
-          <Path d={dots} stroke={colors.page} strokeWidth={12} />
           <Path testID="calm-marks" d={dots} stroke={RED} strokeWidth={8} />
         </Svg>
         <View style={styles.times}>

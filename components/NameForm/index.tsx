@@ -1,12 +1,12 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import ActionButton from '@/components/ActionButton';
 import AppText from '@/components/AppText';
 import { TYPE_SCALE } from '@/components/AppText/constants';
+import SheetInput from '@/components/SheetInput';
 import { TEAL } from '@/constants/colors';
 import { GAP, RADIUS } from '@/constants/layout';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
@@ -19,9 +19,6 @@ export type NameFormProps = {
   /** Returns a message if the name cannot be used after all. */
   onSubmit(name: string): string | undefined;
 };
-
-/** The sheet's own input keeps it above the keyboard, but throws in a browser. */
-const Input = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
 
 /** Asks for a mix's name, inside a sheet. */
 function NameForm({ initialName, check, onSubmit }: NameFormProps) {
@@ -49,9 +46,8 @@ function NameForm({ initialName, check, onSubmit }: NameFormProps) {
         <AppText size="label" weight="medium" color="muted">
           {t('mixer.nameLabel')}
         </AppText>
-        <Input
+        <SheetInput
           aria-label={t('mixer.nameLabel')}
-          autoFocus
           returnKeyType="done"
           submitBehavior="submit"
           value={field.value}

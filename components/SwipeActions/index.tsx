@@ -24,60 +24,70 @@ const ACTION_WIDTH = 84;
 function SwipeActions({ actions, children }: SwipeActionsProps) {
   const { colors, direction } = useTheme();
   const row = useRef<SwipeableMethods>(null);
-  const [swiped, setSwiped] = useState(false);
+  const [phase, setPhase] = useState<'closed' | 'moving' | 'open'>('closed');
+  const width = ACTION_WIDTH * actions.length;
 
   function handleAction(action: RowAction) {
     row.current?.close();
     action.onPress();
   }
 
-  // While hidden the buttons are left out, so that neither a screen reader nor the Tab key finds them.
-  const renderActions = () => (
-    <View dir={direction} style={[styles.actions, { width: ACTION_WIDTH * actions.length }]}>
-      {swiped &&
-        actions.map((action) => {
-          const [color, backgroundColor] = action.destructive ? [WHITE, RED] : [colors.onTint, colors.tint];
-          return (
-            <Tappable
-              key={action.icon}
-              onPress={() => handleAction(action)}
-              style={[styles.action, { backgroundColor }]}
-            >
-              <Icon name={action.icon} color={color} />
-              <AppText size="label" weight="medium" centered maxFontSizeMultiplier={1} style={{ color }}>
-                {action.title}
-              </AppText>
-            </Tappable>
-          );
-        })}
-    </View>
-  );
-
-  // In a mirrored browser the library mismeasures its row, so it is laid out left to right.
-  return (
-    <View dir="ltr" style={styles.clip}>
-      <Swipeable
-        ref={row}
-        overshootLeft={false}
-        overshootRight={false}
-        renderLeftActions={direction === 'rtl' ? renderActions : undefined}
-        renderRightActions={direction === 'ltr' ? renderActions : undefined}
-        leftThreshold={ACTION_WIDTH / 2}
-        rightThreshold={ACTION_WIDTH / 2}
-        onSwipeableOpenStartDrag={() => setSwiped(true)}
-        onSwipeableClose={() => setSwiped(false)}
+  function renderAction(action: RowAction) {
+    const [color, backgroundColor] = action.destructive ? [WHITE, RED] : [colors.onTint, colors.tint];
+    return (
+      <Tappable
+        key={action.icon}
+        onPress={() => handleAction(action)}
+        style={[styles.action, { backgroundColor }]}
       >
-        <View dir={direction} style={{ backgroundColor: colors.page }}>
-          {children(swiped)}
+        <Icon name={action.icon} color={color} />
+        <AppText size="label" weight="medium" centered maxFontSizeMultiplier={1} style={{ color }}>
+          {action.title}
+        </AppText>
+      </Tappable>
+    );
+  }
+
+  // The library lays its right-hand slot over its left-hand one, where nothing can then be pressed. So it gets only
+  // a spacer, and the buttons lie beneath the row until it is open.
+  const renderSpacer = () => <View style={{ width }} />;
+
+  return (
+    <View style={styles.clip}>
+      {phase !== 'closed' && (
+        <View style={[styles.actions, phase === 'open' && styles.raised, { width }]}>
+          {actions.map(renderAction)}
         </View>
-      </Swipeable>
+      )}
+      {/* In a mirrored browser the library mismeasures its row, so that is laid out left to right. */}
+      <View dir="ltr">
+        <Swipeable
+          ref={row}
+          overshootLeft={false}
+          overshootRight={false}
+          renderLeftActions={direction === 'rtl' ? renderSpacer : undefined}
+          renderRightActions={direction === 'ltr' ? renderSpacer : undefined}
+          leftThreshold={ACTION_WIDTH / 2}
+          rightThreshold={ACTION_WIDTH / 2}
+          onSwipeableOpenStartDrag={() => setPhase('moving')}
+          onSwipeableOpen={() => setPhase('open')}
+          onSwipeableCloseStartDrag={() => setPhase('moving')}
+          onSwipeableWillClose={() => setPhase('moving')}
+          onSwipeableClose={() => setPhase('closed')}
+        >
+          <View dir={direction} style={{ backgroundColor: colors.page }}>
+            {children(phase !== 'closed')}
+          </View>
+        </Swipeable>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   clip: { borderRadius: RADIUS.list, overflow: 'hidden' },
-  actions: { flexDirection: 'row' },
+  actions: { position: 'absolute', top: 0, bottom: 0, end: 0, flexDirection: 'row' },
+  raised: { zIndex: 1 },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4 },
 });
 

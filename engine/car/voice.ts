@@ -46,9 +46,9 @@ export function matchVoice(query: string, current: Soundscape, mixes: Mix[], t: 
     ...mixes.map(({ id, name }) => ({ id, name: spoken(name) })).filter(({ name }) => name !== ''),
     // The car's assistant may speak English while the app does not.
     ...WORLDS.flatMap((world) =>
-      [t(`worlds.${world}.name`), world].map((name) => ({
+      phrases([t(`worlds.${world}.name`), t(`car.voiceWorlds.${world}`), world].join()).map((name) => ({
         id: worldSoundscape(world, coach).id,
-        name: spoken(name),
+        name,
       })),
     ),
   ];

@@ -3,10 +3,12 @@ import { MOVING_SPEED } from '@/constants/drive';
 import type { SpeedSample } from './types';
 
 const WORST_ACCURACY_M = 25;
+/** Faster than any road car. With no earlier sample to expose it as a glitch, it would count as distance. */
+const IMPOSSIBLE_SPEED = 150;
 
 export function isUsable({ t, speedMps, accuracyM }: SpeedSample): boolean {
   const accurate = accuracyM === null || (accuracyM >= 0 && accuracyM <= WORST_ACCURACY_M);
-  return Number.isFinite(t) && Number.isFinite(speedMps) && speedMps >= 0 && accurate;
+  return Number.isFinite(t) && speedMps >= 0 && speedMps < IMPOSSIBLE_SPEED && accurate;
 }
 
 export const isPhoneFix = (sample: SpeedSample) => sample.accuracyM !== null;

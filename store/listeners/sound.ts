@@ -11,10 +11,14 @@ import { speakLine } from '../thunks/settings';
 import type { AppStore, RootState, Tools } from '../types';
 import { observe, runWhile } from './observe';
 
-export function listenForFocus(store: AppStore, { focus, i18n }: Tools): void {
+/** Longer than a call. An interruption that lasts so long is another music app, and must not keep GPS running. */
+const LONGEST_INTERRUPTION_MS = 60 * 60_000;
+
+export function listenForFocus(store: AppStore, { focus, clock, i18n }: Tools): void {
   focus.onChange((change) => store.dispatch(focusChanged(change)));
 
-  runWhile(store, selectWantsSound, () => {
+  const selectAttempt = (state: RootState) => selectWantsSound(state) && state.playback.focusAttempt;
+  runWhile(store, selectAttempt, () => {
     let wanted = true;
     void focus.request().then((granted) => {
       if (!wanted) return;
@@ -25,6 +29,12 @@ export function listenForFocus(store: AppStore, { focus, i18n }: Tools): void {
       wanted = false;
       focus.release();
     };
+  });
+
+  const selectInterrupted = (state: RootState) => state.playback.focus === 'interrupted';
+  runWhile(store, selectInterrupted, () => {
+    const untilMs = clock.uptime() + LONGEST_INTERRUPTION_MS;
+    return clock.onTick(() => clock.uptime() >= untilMs && store.dispatch(paused()));
   });
 }
 
@@ -39,6 +49,12 @@ export function listenForSound(store: AppStore, { audio, clock, i18n }: Tools): 
     store,
     (state) => swellTarget(selectSpeed(state)),
     (gain) => audio.setSwell(gain),
+  );
+
+  observe(
+    store,
+    (state) => state.playback.focus === 'ducked',
+    (ducked) => audio.setDucked(ducked),
   );
 
   let lastDraft = selectOutput(store.getState()).draft;

@@ -12,10 +12,12 @@ function usableProviders({ device }: RootState): Provider[] {
   const { location, connection, inFront, unavailable } = device;
   if (!location) return [];
   const builtIn = connection === 'builtin';
+  // On a CarPlay screen the app counts as in front while the phone is locked and its foreground feed has stopped.
+  const leftToBackground = builtIn || (connection === 'projected' && location.background === 'granted');
   const usable: Record<Provider, boolean> = {
     car: builtIn && location.foreground === 'granted',
-    foreground: canScore(location) && inFront && !builtIn,
-    background: canScore(location) && (inFront || builtIn || location.background === 'granted'),
+    foreground: canScore(location) && inFront && !leftToBackground,
+    background: canScore(location) && (inFront || location.background === 'granted'),
   };
   return (['car', 'foreground', 'background'] as const).filter(
     (name) => usable[name] && !unavailable.includes(name),
@@ -28,10 +30,8 @@ export const selectProvider = (state: RootState) =>
 export const selectScoringOff = (state: RootState) =>
   selectWantsSpeed(state) && state.device.location !== null && !state.device.asking && !selectProvider(state);
 
-export function selectHoldsBackground(state: RootState): boolean {
-  const { location, connection } = state.device;
-  return selectProvider(state) !== null && (connection === 'builtin' || location?.background === 'granted');
-}
+export const selectHoldsBackground = (state: RootState) =>
+  selectProvider(state) !== null && state.device.location?.background === 'granted';
 
 /** What Home says about location. With no drive it mentions only what has been decided and would stop all scoring. */
 export function selectLocationProblem(state: RootState): LocationProblem | null {

@@ -10,17 +10,23 @@ type PlaybackState = {
   playing: boolean;
   preview: Preview | null;
   focus: 'none' | 'held' | 'ducked' | 'interrupted';
+  /** Counts the times that focus has been asked for since the last silence. */
+  focusAttempt: number;
 };
 
-const SILENT: PlaybackState = { playing: false, preview: null, focus: 'none' };
+const SILENT: PlaybackState = { playing: false, preview: null, focus: 'none', focusAttempt: 1 };
+
+/** iOS never ends an interruption by another music app, so a wish to hear something asks for focus anew. */
+const insist = (state: PlaybackState): PlaybackState =>
+  state.focus === 'interrupted' ? { ...state, focus: 'none', focusAttempt: state.focusAttempt + 1 } : state;
 
 export const playbackSlice = createSlice({
   name: 'playback',
   initialState: SILENT,
   reducers: {
-    played: (state) => ({ ...state, playing: true, preview: null }),
+    played: (state) => ({ ...insist(state), playing: true, preview: null }),
     paused: () => SILENT,
-    previewed: (state, { payload }: PayloadAction<Preview>) => void (state.preview = payload),
+    previewed: (state, { payload }: PayloadAction<Preview>) => ({ ...insist(state), preview: payload }),
     previewEnded: (state) => (state.playing ? { ...state, preview: null } : SILENT),
     focusGranted(state) {
       if (state.focus === 'none') state.focus = 'held';

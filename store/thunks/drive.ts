@@ -67,7 +67,7 @@ export const takeSample =
 /** Stores the running trip, so that a crash or a flat battery loses little of it. */
 export const checkpointDrive = (): Thunk => (dispatch, getState) => {
   const { recording } = getState().live;
-  if (recording) dispatch(storeTrip(tripOf(recording, getState())));
+  if (recording?.drive.endMs === null) dispatch(storeTrip(tripOf(recording, getState())));
 };
 
 /** Scores and stores the trip as it stands. The sound is not touched. */
