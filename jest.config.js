@@ -6,6 +6,7 @@ const ESM_PACKAGES = [
   '@gorhom',
   '@reduxjs',
   '@shopify',
+  'csv-parse',
   'd3-',
   'immer',
   'internmap',
@@ -13,6 +14,8 @@ const ESM_PACKAGES = [
   'standard-navigation',
   'toastify-react-native',
 ];
+
+const BABEL = ['babel-jest', { presets: ['babel-preset-expo'] }];
 
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
@@ -27,15 +30,17 @@ module.exports = {
       ...shared,
       displayName: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
-      transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+      transform: { '\\.m?[jt]sx?$': BABEL },
     },
     {
       ...shared,
       displayName: 'screens',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
+      transform: { '\\.mjs$': BABEL },
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/native-libraries.ts'],
     },
   ],
 };
