@@ -42,10 +42,19 @@ export async function perform(seconds: number, score: Score, options: PerformOpt
     random: seededRandom(seed),
   });
 
+  /** One load's end may begin others. */
+  async function finishLoading() {
+    let awaited;
+    while (awaited !== loaded) {
+      awaited = loaded;
+      await awaited;
+      await setImmediate();
+    }
+  }
+
   async function until(time: number) {
     while (now < time) {
-      await loaded;
-      await setImmediate();
+      await finishLoading();
       now = Math.min(time, Math.floor(now) + 1);
       recorder.advanceTo(now);
       if (ticks && Number.isInteger(now)) player.tick();
