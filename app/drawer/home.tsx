@@ -40,10 +40,12 @@ function HomeScreen({ navigation }: DrawerScreen) {
   return (
     <Screen title={APP_NAME} onMenu={navigation.openDrawer} footer={<DriveControls />}>
       <ConnectionLine connection={connection} />
-      {problem && <LocationBanner problem={problem} />}
+      {problem && problem !== 'background' && <LocationBanner problem={problem} />}
       <SoundscapeCard onChange={() => navigation.navigate('worlds')} />
       <LiveDials />
       <WeatherRow />
+      {/* This one stays for a whole drive that is being scored, so it must not push the dials away. */}
+      {problem === 'background' && <LocationBanner problem={problem} />}
       {driving && focused && <StayAwake />}
     </Screen>
   );

@@ -48,6 +48,7 @@ function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
             <AppText
               weight={current ? 'semibold' : 'medium'}
               color={current ? 'onTint' : 'text'}
+              maxFontSizeMultiplier={1.6}
               style={styles.title}
             >
               {t(`${route}.title`)}

@@ -49,6 +49,7 @@ function AppText({
       {...rest}
       maxFontSizeMultiplier={maxScale}
       style={[
+        styles.text,
         metrics(TYPE_SCALE[size].size, maxScale, lineHeight),
         { fontFamily: families[weight], color: colors[color], textAlign: centered ? 'center' : start },
         !verbatim && { writingDirection: direction },
@@ -60,6 +61,8 @@ function AppText({
 }
 
 const styles = StyleSheet.create({
+  // Lets a browser break a word that is longer than its row, as a phone does.
+  text: { minWidth: 0 },
   figures: { fontVariant: ['tabular-nums'] },
 });
 

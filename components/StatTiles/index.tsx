@@ -47,7 +47,7 @@ function StatTiles({ stats }: StatTilesProps) {
             {label}
           </AppText>
           {caption && (
-            <AppText size="label" color="muted" centered>
+            <AppText size="label" color="muted" centered style={styles.caption}>
               {caption}
             </AppText>
           )}
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   tile: { gap: 2, paddingVertical: GAP.medium, paddingHorizontal: 4, borderRadius: RADIUS.list },
   share: { flex: 1 },
   value: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
+  caption: { marginTop: 'auto' },
   figure: { flexShrink: 1 },
 });
 

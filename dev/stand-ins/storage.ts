@@ -16,3 +16,11 @@ export function withFailures(
     remove: (keys) => guard('write', undefined, () => storage.remove(keys)),
   };
 }
+
+/** Storage in memory. */
+export const mapStorage = (data: Map<string, string>): KeyValueStorage => ({
+  get: async (key) => data.get(key) ?? null,
+  keys: async () => [...data.keys()],
+  set: async (key, value) => void data.set(key, value),
+  remove: async (keys) => keys.forEach((key) => data.delete(key)),
+});

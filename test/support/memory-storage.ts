@@ -1,4 +1,4 @@
-import { withFailures } from '@/dev/stand-ins/storage';
+import { mapStorage, withFailures } from '@/dev/stand-ins/storage';
 
 /** Storage in a map. Set `fails` to a function of the access and the key to make it fail. */
 export function createMemoryStorage(entries = {}) {
@@ -9,14 +9,12 @@ export function createMemoryStorage(entries = {}) {
     ]),
   );
   const reads = [];
-  const memory = {
-    get: async (key) => (reads.push(key), data.get(key) ?? null),
-    set: async (key, value) => void data.set(key, value),
-    remove: async (keys) => keys.forEach((key) => data.delete(key)),
-    keys: async () => [...data.keys()],
-  };
+  function fails(access, key) {
+    if (access === 'read' && key) reads.push(key);
+    return storage.fails(access, key);
+  }
   const storage = {
-    ...withFailures(memory, (access, key) => storage.fails(access, key)),
+    ...withFailures(mapStorage(data), fails),
     fails: () => false,
     data,
     reads,
