@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { StyleSheet, View } from 'react-native';
+import { Activity } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { GAP, SCREEN_PADDING } from '@/constants/layout';
 
@@ -16,15 +18,19 @@ const idOf = (item: { id: string }) => item.id;
 const Separator = () => <View style={styles.separator} />;
 
 function CardList<Item extends { id: string }>(props: CardListProps<Item>) {
+  // In a browser a covered screen has no height, and a list that went on measuring would mount every row to fill it.
+  const covered = !useIsFocused() && Platform.OS === 'web';
   return (
-    <FlashList
-      {...props}
-      keyExtractor={idOf}
-      ItemSeparatorComponent={Separator}
-      maintainVisibleContentPosition={SHOW_NEW_ITEMS}
-      onEndReachedThreshold={1.5}
-      contentContainerStyle={styles.content}
-    />
+    <Activity mode={covered ? 'hidden' : 'visible'}>
+      <FlashList
+        {...props}
+        keyExtractor={idOf}
+        ItemSeparatorComponent={Separator}
+        maintainVisibleContentPosition={SHOW_NEW_ITEMS}
+        onEndReachedThreshold={1.5}
+        contentContainerStyle={styles.content}
+      />
+    </Activity>
   );
 }
 
