@@ -7,6 +7,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import numpy as np
+import onnx
 import onnxruntime
 from huggingface_hub import hf_hub_download
 
@@ -32,13 +33,27 @@ def download_voices() -> dict[str, np.ndarray]:
         }
 
 
+def open_model() -> onnxruntime.InferenceSession:
+    """Kokoro, with its speed input widened from one number to one for each token."""
+    model = onnx.load(hf_hub_download(MODEL, "onnx/model.onnx", revision=REVISION))
+    speed = next(entry for entry in model.graph.input if entry.name == "speed")
+    speed.type.tensor_type.shape.dim[0].dim_param = "sequence_length"
+    options = onnxruntime.SessionOptions()
+    options.intra_op_num_threads = THREADS
+    return onnxruntime.InferenceSession(model.SerializeToString(), options)
+
+
+def token_speeds(count: int, speed: float) -> np.ndarray:
+    """The ends keep their natural pace: slowed, Kokoro opens with a stray vowel."""
+    speeds = np.ones(count, np.float32)
+    speeds[2:-2] = speed
+    return speeds
+
+
 class Speaker:
     def __init__(self) -> None:
-        options = onnxruntime.SessionOptions()
-        options.intra_op_num_threads = THREADS
-        weights = hf_hub_download(MODEL, "onnx/model.onnx", revision=REVISION)
         tokenizer = Path(hf_hub_download(MODEL, "tokenizer.json", revision=REVISION))
-        self.session = onnxruntime.InferenceSession(weights, options)
+        self.session = open_model()
         self.tokens = json.loads(tokenizer.read_bytes())["model"]["vocab"]
         self.voices = download_voices()
 
@@ -47,10 +62,11 @@ class Speaker:
         if unknown := sorted(set(phonemes) - set(self.tokens)):
             raise ValueError(f"Kokoro lacks {' '.join(unknown)} in: {phonemes}")
         tokens = [self.tokens[symbol] for symbol in phonemes]
+        padded = [PAD_TOKEN, *tokens, PAD_TOKEN]
         styles = [self.voices[name][len(tokens) - 1] for name in voice.split("+")]
         inputs = {
-            "input_ids": np.array([[PAD_TOKEN, *tokens, PAD_TOKEN]], np.int64),
+            "input_ids": np.array([padded], np.int64),
             "style": np.mean(styles, axis=0),
-            "speed": np.array([speed], np.float32),
+            "speed": token_speeds(len(padded), speed),
         }
         return self.session.run(None, inputs)[0].ravel()
