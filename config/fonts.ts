@@ -7,6 +7,9 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { TextStyle } from 'react-native';
+
+import type { Language } from '@/constants/languages';
 
 export const FONT_FILES = {
   Inter_400Regular,
@@ -20,24 +23,33 @@ export const FONT_FILES = {
 };
 
 export type Weight = 'regular' | 'medium' | 'semibold' | 'bold';
-export type Typeface = { families: Record<Weight, string>; lineHeight: number };
+export type Typeface = Record<Weight, TextStyle> & { lineHeight: number };
 
 export const LATIN: Typeface = {
-  families: {
-    regular: 'Inter_400Regular',
-    medium: 'Inter_500Medium',
-    semibold: 'Inter_600SemiBold',
-    bold: 'Inter_700Bold',
-  },
+  regular: { fontFamily: 'Inter_400Regular' },
+  medium: { fontFamily: 'Inter_500Medium' },
+  semibold: { fontFamily: 'Inter_600SemiBold' },
+  bold: { fontFamily: 'Inter_700Bold' },
   lineHeight: 1.25,
 };
 
-export const ARABIC: Typeface = {
-  families: {
-    regular: 'IBMPlexSansArabic_400Regular',
-    medium: 'IBMPlexSansArabic_500Medium',
-    semibold: 'IBMPlexSansArabic_600SemiBold',
-    bold: 'IBMPlexSansArabic_600SemiBold',
-  },
+const ARABIC: Typeface = {
+  regular: { fontFamily: 'IBMPlexSansArabic_400Regular' },
+  medium: { fontFamily: 'IBMPlexSansArabic_500Medium' },
+  semibold: { fontFamily: 'IBMPlexSansArabic_600SemiBold' },
+  bold: { fontFamily: 'IBMPlexSansArabic_600SemiBold' },
   lineHeight: 1.5,
 };
+
+/** Every phone has Chinese and Japanese fonts, which are too large to bundle. */
+const SYSTEM: Typeface = {
+  regular: { fontWeight: 400 },
+  medium: { fontWeight: 500 },
+  semibold: { fontWeight: 600 },
+  bold: { fontWeight: 700 },
+  lineHeight: 1.4,
+};
+
+const NOT_LATIN: Partial<Record<Language, Typeface>> = { ar: ARABIC, ja: SYSTEM, 'zh-Hans': SYSTEM };
+
+export const typefaceOf = (language: Language) => NOT_LATIN[language] ?? LATIN;

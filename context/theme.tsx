@@ -1,7 +1,7 @@
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { I18nManager, Platform, useColorScheme, useWindowDimensions } from 'react-native';
 
-import { ARABIC, LATIN, type Typeface } from '@/config/fonts';
+import { LATIN, typefaceOf, type Typeface } from '@/config/fonts';
 import { DARK, LIGHT, type Palette } from '@/constants/colors';
 import { directionOf, type Direction, type Language } from '@/constants/languages';
 
@@ -44,7 +44,7 @@ export function ThemeProvider({ language, children }: { language: Language; chil
       colors: dark ? DARK : LIGHT,
       dark,
       largeText,
-      typeface: language === 'ar' ? ARABIC : LATIN,
+      typeface: typefaceOf(language),
       direction: Platform.OS === 'web' ? directionOf(language) : nativeDirection,
     };
   }, [dark, largeText, language]);

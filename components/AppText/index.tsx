@@ -39,7 +39,7 @@ function AppText({
   ...rest
 }: AppTextProps) {
   const { colors, typeface, direction } = useTheme();
-  const { families, lineHeight } = figures ? LATIN : typeface;
+  const face = figures ? LATIN : typeface;
   const maxScale = maxFontSizeMultiplier ?? TYPE_SCALE[size].maxScale;
   // A mirrored phone swaps left and right by itself.
   const start = Platform.OS === 'web' && direction === 'rtl' ? 'right' : 'left';
@@ -50,8 +50,9 @@ function AppText({
       maxFontSizeMultiplier={maxScale}
       style={[
         styles.text,
-        metrics(TYPE_SCALE[size].size, maxScale, lineHeight),
-        { fontFamily: families[weight], color: colors[color], textAlign: centered ? 'center' : start },
+        metrics(TYPE_SCALE[size].size, maxScale, face.lineHeight),
+        face[weight],
+        { color: colors[color], textAlign: centered ? 'center' : start },
         !verbatim && { writingDirection: direction },
         figures && styles.figures,
         style,

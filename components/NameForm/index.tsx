@@ -56,7 +56,7 @@ function NameForm({ initialName, check, onSubmit }: NameFormProps) {
           onBlur={() => setActive(false)}
           onSubmitEditing={() => void handleSave()}
           selectionColor={TEAL.mid}
-          style={[styles.input, { borderColor, color: colors.text, fontFamily: typeface.families.medium }]}
+          style={[styles.input, { borderColor, color: colors.text }, typeface.medium]}
         />
         {error && (
           <AppText role="alert" aria-live="polite" size="small" color="danger">

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import ActionButton from '@/components/ActionButton';
+import Gauge from '@/components/Gauge';
 import LayerRow from '@/components/LayerRow';
 import Screen from '@/components/Screen';
 
@@ -80,8 +81,9 @@ test('unsaved work survives another screen, and even loading another mix', async
 
 test('dragging a slider re-renders only its row', async () => {
   await mixing();
+  for (const title of ['Trips', 'Settings', 'Mixer']) await visit(title);
   const rendered = () =>
-    [LayerRow, ActionButton, Screen].flatMap(screen.UNSAFE_getAllByType).map(({ props }) => props);
+    [LayerRow, ActionButton, Screen, Gauge].flatMap(screen.UNSAFE_getAllByType).map(({ props }) => props);
   const before = rendered();
   await slide('Wind', 31);
   expect(rendered().filter((props) => !before.includes(props))).toMatchObject([
