@@ -22,3 +22,6 @@ export const CROSSFADE_S = 3;
 
 /** Seconds that a layer takes to follow its slider. */
 export const SLIDER_FADE_S = 0.05;
+
+/** The master gain when there is no speed. */
+export const RESTING_SWELL = 0.6;

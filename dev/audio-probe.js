@@ -9,7 +9,7 @@
 
   AudioNode.prototype.connect = function (target, ...rest) {
     if (target instanceof AudioDestinationNode) {
-      if (ear?.context !== this.context) ear = this.context.createAnalyser();
+      if (ear?.context !== this.context) ear = Object.assign(this.context.createAnalyser(), { fftSize: 512 });
       connect.call(this, ear);
     }
     return connect.call(this, target, ...rest);
@@ -32,7 +32,7 @@
         0,
       ),
     rendering: () => ear?.context.state === 'running',
-    /** The root mean square of the last 64 ms of output. */
+    /** The root mean square of the last 16 ms of output. */
     level() {
       if (!this.rendering()) return 0;
       const samples = new Float32Array(ear.fftSize);

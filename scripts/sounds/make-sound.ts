@@ -8,10 +8,11 @@ import { peak } from './dsp/signal';
 import { decode, encode, measureLoudness } from './output/ffmpeg';
 import { master } from './output/master';
 import { FRAME_SAMPLES, MARGIN_S, seamErrorDb, writeMp3 } from './output/mp3';
+import { findOpenings } from './output/openings';
 import { findRests, startQuietly } from './output/rests';
 
 /** A sound's entry in loops.json. */
-export type LoopEntry = { startS: number; loopS: number; peak: number; rests: number[] };
+export type LoopEntry = { startS: number; loopS: number; peak: number; rests: number[]; openings: number[] };
 
 const FEWEST_RESTS = 4;
 
@@ -30,6 +31,12 @@ export function makeSound(id: SoundId, folder: string, keepWav: boolean) {
   if (keepWav) encode(sound, join(folder, `${id}.wav`), ['-c:a', 'pcm_f32le']);
 
   const decoded = decode(path);
-  const entry: LoopEntry = { startS: MARGIN_S, loopS, peak: Math.ceil(peak(decoded) * 1e4) / 1e4, rests };
+  const entry: LoopEntry = {
+    startS: MARGIN_S,
+    loopS,
+    peak: Math.ceil(peak(decoded) * 1e4) / 1e4,
+    rests,
+    openings: findOpenings(sound),
+  };
   return { entry, ...measureLoudness(path), seamErrorDb: seamErrorDb(decoded, loopS) };
 }

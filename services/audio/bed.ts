@@ -1,4 +1,3 @@
-import type { Loop } from './loops';
 import { around, between, LEVEL_DRIFT, type Motion, type Random } from './motion';
 import type { Track } from './track';
 import type { BedVoicing } from './voicing';
@@ -39,7 +38,7 @@ function wander(param: Param, draw: () => number) {
 }
 
 /** Spreads an unbroken sound over both sides, and lets its speed and level wander slowly. */
-export function wireBed(track: Track, loop: Loop, voicing: BedVoicing, random: Random): Motion {
+export function wireBed(track: Track, voicing: BedVoicing, random: Random): Motion {
   const breath = track.context.createGain();
   widen(track, voicing.lagS, breath);
   breath.connect(track.level.node);
@@ -49,7 +48,6 @@ export function wireBed(track: Track, loop: Loop, voicing: BedVoicing, random: R
   ];
 
   return {
-    offsetS: between(random, 0, loop.loopS),
     planNext(from) {
       const until = from + between(random, SHORTEST_GLIDE_S, LONGEST_GLIDE_S);
       glides.forEach((glide) => glide(from, until));

@@ -1,14 +1,13 @@
-import type { SoundId } from '@/constants/sounds';
+import { RESTING_SWELL, type SoundId } from '@/constants/sounds';
 import { createChannel } from '@/utils/channel';
 import { createBus } from './bus';
 import { createCoach } from './coach';
 import type { Random } from './motion';
 import { createOutput } from './output';
 import { createSoundscape } from './soundscape';
-import type { AudioPlayer, CoachClip } from './types';
+import type { AudioFailure, AudioPlayer, CoachClip } from './types';
 import type { Context, Decoded } from './web-audio';
 
-const RESTING_SWELL = 0.6;
 const SWELL_RISE_S = 3;
 const SWELL_SETTLE_S = 6;
 const DUCKED_GAIN = 0.2;
@@ -28,7 +27,7 @@ export type GraphOptions = {
  *                    coach ↗
  */
 export function createAudioGraph({ createContext, loadSound, loadClip, random }: GraphOptions): AudioPlayer {
-  const errors = createChannel<SoundId | 'coach'>();
+  const errors = createChannel<AudioFailure>();
   const duck = createBus(1);
   const dip = createBus(1, duck);
   const swell = createBus(RESTING_SWELL, dip);
@@ -39,7 +38,10 @@ export function createAudioGraph({ createContext, loadSound, loadClip, random }:
 
   /** Each start gets one new context, so that a dead output is not tried without end. */
   function handleOutputLost() {
-    if (rebuilt) return soundscape.giveUp();
+    if (rebuilt) {
+      soundscape.giveUp();
+      return errors.emit('output');
+    }
     rebuilt = true;
     soundscape.restart();
   }

@@ -11,7 +11,7 @@ const PLAN_AHEAD_S = 5;
 
 export type LoopingLayer = Track & { planAhead(): void };
 
-/** Starts a track looping from a random point. */
+/** Starts a track looping from one of its openings, chosen at random. */
 export function startLayer(sound: SoundId, track: Track, random: Random): LoopingLayer {
   const { context, source } = track;
   const loop = LOOPS[sound];
@@ -20,11 +20,12 @@ export function startLayer(sound: SoundId, track: Track, random: Random): Loopin
   source.loopStart = loop.startS;
   source.loopEnd = loop.startS + loop.loopS;
 
+  const offsetS = loop.openings[Math.floor(random() * loop.openings.length)] ?? 0;
   const motion =
     voicing.kind === 'bed'
-      ? wireBed(track, loop, voicing, random)
-      : wirePhrases(track, loop, voicing, random);
-  source.start(context.currentTime, loop.startS + motion.offsetS);
+      ? wireBed(track, voicing, random)
+      : wirePhrases(track, loop, offsetS, voicing, random);
+  source.start(context.currentTime, loop.startS + offsetS);
 
   let plannedUntil = 0;
   function planAhead() {

@@ -7,6 +7,8 @@ export type Loop = {
   loopS: number;
   /** Quiet moments between phrases, in seconds from `startS`. An unbroken sound has none. */
   rests: number[];
+  /** Moments at which the sound is heard at once, so that a tap never starts it in a lull. */
+  openings: number[];
 };
 
 export const LOOPS: Record<SoundId, Loop> = loops;

@@ -3,8 +3,6 @@ export type Random = () => number;
 
 /** What keeps a loop from sounding like one. */
 export type Motion = {
-  /** Where the source starts, in seconds into its loop. */
-  offsetS: number;
   /** Schedules the next change, no earlier than `from`, and returns when it is over. */
   planNext(from: number): number;
 };

@@ -1,6 +1,6 @@
 import { SAMPLE_RATE } from '@/constants/sounds';
 import type { Loop } from './loops';
-import { around, between, LEVEL_DRIFT, type Motion, type Random } from './motion';
+import { around, LEVEL_DRIFT, type Motion, type Random } from './motion';
 import type { Track } from './track';
 import type { PhraseVoicing } from './voicing';
 
@@ -16,7 +16,13 @@ const midBlock = (time: number) => (Math.floor(time / BLOCK_S) + 0.5) * BLOCK_S;
  * Holds the source still for a random time at each rest, then plays the next phrase at a new speed,
  * level and direction. A source cannot be asked where it is, so its position is worked out here.
  */
-export function wirePhrases(track: Track, loop: Loop, voicing: PhraseVoicing, random: Random): Motion {
+export function wirePhrases(
+  track: Track,
+  loop: Loop,
+  offsetS: number,
+  voicing: PhraseVoicing,
+  random: Random,
+): Motion {
   const { context, source, level } = track;
   const { loopS } = loop;
   const rests = loop.rests.length > 0 ? loop.rests : [0];
@@ -30,16 +36,12 @@ export function wirePhrases(track: Track, loop: Loop, voicing: PhraseVoicing, ra
   const toNextRest = (position: number) =>
     Math.min(...rests.map((rest) => (rest - position + loopS) % loopS || loopS));
 
-  // It starts inside a phrase, so that a sound that is switched on is heard at once.
-  const opening = rests[Math.floor(random() * rests.length)] ?? 0;
-  const offsetS = (opening + toNextRest(opening) * between(random, 0.2, 0.4)) % loopS;
   let phrase = { time: context.currentTime, position: offsetS, speed: 1, gain: 1 };
   const positionAt = (time: number) => (phrase.position + (time - phrase.time) * phrase.speed) % loopS;
 
   const nextRestAfter = (time: number) => midBlock(time + toNextRest(positionAt(time)) / phrase.speed);
 
   return {
-    offsetS,
     planNext(from) {
       const rest = nextRestAfter(from + EDGE_S + BLOCK_S);
       gate.gain.setValueAtTime(phrase.gain, rest - EDGE_S);

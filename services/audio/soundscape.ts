@@ -105,11 +105,9 @@ export function createSoundscape({ output, bus, random, loadSound, onError }: Op
       slots.clear();
       play(gains, FADE_IN_S);
     },
-    /** Counts every sound in use as failed, and reports the first. */
+    /** Counts every sound in use as failed. */
     giveUp() {
       for (const sound of slots.keys()) slots.set(sound, {});
-      const [first] = wanted();
-      if (first) onError(first);
     },
   };
 }

@@ -6,6 +6,8 @@ import type { Subscribe } from '@/utils/channel';
 
 export type CoachClip = { language: Language; line: CoachLine };
 
+export type AudioFailure = SoundId | 'coach' | 'output';
+
 /** Every call returns at once and may come in any order: the last one wins. */
 export type AudioPlayer = {
   /** Decodes these sounds ahead of a tap, and frees any other that is not playing. Makes no sound. */
@@ -24,5 +26,6 @@ export type AudioPlayer = {
   hush(): void;
   /** Called about once a second while playing, to keep the loops drifting. */
   tick(): void;
-  onLoadError: Subscribe<SoundId | 'coach'>;
+  /** A sound or a clip could not be loaded, or the output itself will not start. */
+  onLoadError: Subscribe<AudioFailure>;
 };

@@ -181,7 +181,7 @@ describe('pausing', () => {
       player.pause();
       player.play({ rain: 1 }, CROSSFADE_S);
     });
-    expect(errors).toEqual(['rain']);
+    expect(errors).toEqual(['output']);
     expect(states).toEqual(['closed', 'closed', 'running']);
     expect(level(audio, 5, 6)).toBeGreaterThan(0.01);
   });
