@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -10,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import SheetHost from '@/components/Sheet/host';
 import { FONT_FILES } from '@/config/fonts';
 import { ThemeProvider, useTheme } from '@/context/theme';
 import { useAppSelector } from '@/hooks/use-store';
@@ -32,10 +32,10 @@ function Surface() {
     <View dir={direction} lang={language} style={[styles.fill, { backgroundColor: colors.page }]}>
       <StatusBar style={dark ? 'light' : 'dark'} />
       <ErrorBoundary FallbackComponent={CrashScreen}>
-        <BottomSheetModalProvider>
+        <SheetHost>
           {builtIn ? <ParkedScreen /> : <RootStack />}
           <BackgroundSheet />
-        </BottomSheetModalProvider>
+        </SheetHost>
       </ErrorBoundary>
       <Notices />
     </View>

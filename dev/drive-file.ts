@@ -7,6 +7,7 @@ const MAX_FILE_MB = 50;
 const MAX_TIME_MS = 8e15;
 const NO_VALUE = /^(|-|nan|null|none|#?n\/?a)$/i;
 const NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+const GROUPED = /^\d{1,3}\.\d{3}$/;
 const INFINITE = /^[+-]?inf(inity)?$/i;
 
 export function checkDriveFileSize(bytes: number): void {
@@ -43,9 +44,9 @@ function toSample(row: Record<string, string>, line: number, decimalComma: boole
     const cell = row[column]?.trim() ?? '';
     if (NO_VALUE.test(cell)) return null;
     if (INFINITE.test(cell)) return Infinity;
-    // In a time, a comma could as well group thousands.
+    // In a time, a comma or a point could as well group thousands.
     const digits = decimalComma && column !== 't_ms' ? cell.replace(',', '.') : cell;
-    if (!NUMBER.test(digits))
+    if (!NUMBER.test(digits) || (decimalComma && column === 't_ms' && GROUPED.test(cell)))
       throw new Error(`line ${line}: ${column} is "${cell}", which is not a plain number`);
     return Number(digits);
   };

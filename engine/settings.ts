@@ -9,8 +9,8 @@ export type Settings = {
   sensitivity: Sensitivity;
   lastSoundscapeRef: string | null;
   language: Language;
-  /** The user said "Not now" to background location, so Start drive does not ask again. */
-  backgroundDeclined: boolean;
+  /** The answer to our own sheet about background location, so that Start drive shows it only once. */
+  backgroundAnswer: 'continue' | 'notNow' | null;
   /** The direction that the app last reloaded for, so that it never reloads twice for one change. */
   reloadedFor: Direction | null;
 };
@@ -30,7 +30,7 @@ export function defaultSettings({ languageTags, region }: DevicePreferences): Se
     sensitivity: 'normal',
     lastSoundscapeRef: null,
     language,
-    backgroundDeclined: false,
+    backgroundAnswer: null,
     reloadedFor: null,
   };
 }

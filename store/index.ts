@@ -10,13 +10,14 @@ import { listenForDrive } from './listeners/drive';
 import { listenForDirection, listenForLanguage } from './listeners/language';
 import { listenForCoach, listenForFocus, listenForSound } from './listeners/sound';
 import { listenForSpeed } from './listeners/speed';
-import { listenForStorage, readEssentials, readRecentTrips } from './listeners/storage';
+import { listenForStorage } from './listeners/storage';
 import { createVault } from './persistence/vault';
 import { rootReducer } from './slices';
 import { deviceChanged } from './slices/device';
 import { notify } from './slices/notices';
 import { savedChanged } from './slices/saved';
 import { changeConnection, obeyCar } from './thunks/car';
+import { readEssentials, readRecentTrips } from './thunks/storage';
 import type { AppStore, Tools } from './types';
 
 /** The whole app but its screens. `started` resolves once stored data has been read. */
@@ -50,7 +51,7 @@ async function start(store: AppStore, tools: Tools): Promise<void> {
   car.onConnection((connection) => dispatch(changeConnection(connection)));
   listenForLanguage(store, tools);
 
-  await readEssentials(tools);
+  await dispatch(readEssentials());
 
   // The car comes before focus: Android grants focus only to a media session that already says it is playing.
   const listeners = [
@@ -67,7 +68,7 @@ async function start(store: AppStore, tools: Tools): Promise<void> {
   dispatch(savedChanged({ ready: true }));
   car.onCommand((command) => dispatch(obeyCar(command)));
 
-  await readRecentTrips(tools);
+  await dispatch(readRecentTrips());
   dispatch(savedChanged({ tripsReady: true }));
   await vault.flush();
 }

@@ -13,7 +13,7 @@ import Section from '@/components/Section';
 import { WORLD_SOUNDS, WORLDS, type SoundId } from '@/constants/sounds';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectDraftMix } from '@/store/selectors/saved';
-import { draftRestored, draftStarted } from '@/store/slices/draft';
+import { draftRestored, draftStarted, setAsideDropped } from '@/store/slices/draft';
 import { previewEnded } from '@/store/slices/playback';
 import { adjustCoach, adjustLayer } from '@/store/thunks/mixes';
 
@@ -54,6 +54,13 @@ function MixerScreen({ navigation }: DrawerScreen) {
         <Banner
           icon="history"
           title={t('mixer.setAside')}
+          trailing={
+            <IconButton
+              icon="trash-can-outline"
+              label={t('common.delete')}
+              onPress={() => dispatch(setAsideDropped())}
+            />
+          }
           action={{ title: t('mixer.restore'), onPress: () => dispatch(draftRestored()) }}
         />
       )}

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useLayoutEffect } from 'react';
+import { useCallback, useDeferredValue, useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import CardList from '@/components/CardList';
@@ -19,7 +19,8 @@ function TripsScreen({ navigation }: DrawerScreen) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const formats = useFormats();
-  const trips = useAppSelector(selectTrips);
+  // Deferred, so that a page which arrives mid-scroll is read in one task and laid out in another.
+  const trips = useDeferredValue(useAppSelector(selectTrips));
   const ready = useAppSelector((state) => state.saved.tripsReady);
   const hasOlder = useAppSelector((state) => state.saved.hasOlderTrips);
   const inFront = useAppSelector((state) => state.device.inFront);

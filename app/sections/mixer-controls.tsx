@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import ButtonRow from '@/components/ButtonRow';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { selectDriving } from '@/store/selectors/live';
 import { selectDraftMix } from '@/store/selectors/saved';
 import { selectDraftHeard } from '@/store/selectors/sound';
-import { paused, previewed } from '@/store/slices/playback';
+import { paused, previewed, previewEnded } from '@/store/slices/playback';
 import { checkDraft } from '@/store/thunks/mixes';
 
 import SaveMixSheet from './save-mix-sheet';
@@ -14,11 +15,12 @@ function MixerControls() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const heard = useAppSelector(selectDraftHeard);
+  const overDrive = useAppSelector((state) => state.playback.preview === 'draft' && selectDriving(state));
   const savedName = useAppSelector((state) => selectDraftMix(state)?.name ?? '');
   const [naming, setNaming] = useState(false);
 
   function handlePreview() {
-    if (heard) dispatch(paused());
+    if (heard) dispatch(overDrive ? previewEnded() : paused());
     else if (dispatch(checkDraft())) dispatch(previewed('draft'));
   }
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
@@ -11,11 +12,12 @@ export type BannerProps = {
   icon: IconName;
   title?: string;
   message?: string;
+  trailing?: ReactNode;
   /** The way to put it right. */
   action?: { title: string; onPress(): void };
 };
 
-function Banner({ icon, title, message, action }: BannerProps) {
+function Banner({ icon, title, message, trailing, action }: BannerProps) {
   const { colors } = useTheme();
   return (
     <View aria-live="polite" style={[styles.banner, { backgroundColor: colors.caution }]}>
@@ -33,6 +35,7 @@ function Banner({ icon, title, message, action }: BannerProps) {
             </AppText>
           )}
         </View>
+        {trailing}
       </View>
       {action && (
         <Tappable onPress={action.onPress} style={[styles.action, { borderColor: colors.onCaution }]}>

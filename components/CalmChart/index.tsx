@@ -39,9 +39,9 @@ function CalmChart({ label, runs, marks, durationS, durationLabel }: CalmChartPr
   const y = scaleLinear([0, 100], [HEIGHT - INSET, INSET]);
   const across = (point: CalmPoint) => x(point.t);
   const up = (point: CalmPoint) => y(point.calm);
-  const stroke = line(across, up).digits(1);
   const fill = area(across, y(0), up).digits(1);
-  // A line of one point with round caps is a dot, so all the marks are one path.
+  // With round caps a lone point is a dot. d3 closes it with Z, which a phone leaves undrawn.
+  const stroke = (points: CalmPoint[]) => line(across, up).digits(1)(points)?.replace('Z', 'h0.01');
   const dots = marks.map((mark) => stroke([mark])).join('');
 
   return (

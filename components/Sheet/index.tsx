@@ -16,6 +16,7 @@ import { COLUMN } from '@/components/Screen/constants';
 import { GAP, MIN_TARGET } from '@/constants/layout';
 import { useTheme } from '@/context/theme';
 
+import { useCoverScreens } from './host';
 import { useBackKey } from './use-back-key';
 
 export type SheetProps = {
@@ -43,6 +44,7 @@ function Sheet({ title, verbatim, guarded, onClose, children }: SheetProps) {
 
   useEffect(() => modal.current?.present(), []);
   useBackKey(onClose);
+  useCoverScreens(title);
 
   // The library also reports a dismissal once an unmounted sheet has slid away, when another may be open.
   const handleDismiss = () => modal.current && onClose();

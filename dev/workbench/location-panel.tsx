@@ -1,10 +1,12 @@
 import { useEffect, useState } from 'react';
 
+import { changeSettings } from '@/store/thunks/settings';
+
 import type { Rig } from '../rig';
 import type { LocationAnswers } from '../stand-ins/location';
 import { Choice, Group, Switch } from './controls';
 
-function LocationPanel({ rig: { location, lifecycle } }: { rig: Rig }) {
+function LocationPanel({ rig: { core, location, lifecycle } }: { rig: Rig }) {
   const [answers, setAnswers] = useState({ ...location.answers });
   const [sentHere, setSentHere] = useState(false);
   useEffect(() => location.onSettingsOpened(() => setSentHere(true)), [location]);
@@ -20,6 +22,11 @@ function LocationPanel({ rig: { location, lifecycle } }: { rig: Rig }) {
   }
   const answer = (change: Partial<LocationAnswers>) =>
     visitSettings(() => Object.assign(location.answers, change));
+
+  function handleForget() {
+    visitSettings(location.forgetPrompts);
+    void core.store.dispatch(changeSettings({ backgroundAnswer: null }));
+  }
 
   return (
     <Group title="Permissions">
@@ -48,7 +55,7 @@ function LocationPanel({ rig: { location, lifecycle } }: { rig: Rig }) {
         onChange={(background) => answer({ background })}
       />
       <Switch label="Location services" on={answers.enabled} onChange={(enabled) => answer({ enabled })} />
-      <button onClick={() => visitSettings(location.forgetPrompts)}>Ask again, as on a first launch</button>
+      <button onClick={handleForget}>Ask again, as on a first launch</button>
     </Group>
   );
 }

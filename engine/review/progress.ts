@@ -8,7 +8,7 @@ import { sumBy } from '@/utils/numbers';
 
 export type Week = {
   startMs: number;
-  /** The mean of the trips' scores, weighted by driving time. Null in a week with no trip. */
+  /** The mean of the trips' scores, weighted by measured driving time. Null in a week with no trip. */
   score: number | null;
   distanceM: number;
   smoothMinutes: number;
@@ -21,10 +21,10 @@ export function recentWeeks(trips: Trip[], nowMs: number, weekStartsOn: Day): We
     const start = addWeeks(thisWeek, index + 1 - PROGRESS_WEEKS);
     const [from, until] = [start.toISOString(), addWeeks(start, 1).toISOString()];
     const own = trips.filter(({ startedAt }) => startedAt >= from && startedAt < until);
-    const seconds = sumBy(own, (trip) => trip.durationS);
+    const seconds = sumBy(own, (trip) => trip.ratedS);
     return {
       startMs: start.getTime(),
-      score: seconds > 0 ? Math.round(sumBy(own, (trip) => trip.overall * trip.durationS) / seconds) : null,
+      score: seconds > 0 ? Math.round(sumBy(own, (trip) => trip.overall * trip.ratedS) / seconds) : null,
       distanceM: sumBy(own, (trip) => trip.distanceM),
       smoothMinutes: sumBy(own, (trip) => trip.smoothMinutes),
     };

@@ -10,9 +10,9 @@ export const deviceLocale: DeviceLocale = {
     return { languageTags: locales.map((locale) => locale.languageTag), region: locales[0].regionCode };
   },
   needsReload: (direction) => I18nManager.isRTL !== (direction === 'rtl'),
-  reload(direction) {
+  setDirection(direction) {
     I18nManager.allowRTL(direction === 'rtl');
     I18nManager.forceRTL(direction === 'rtl');
-    void reloadAppAsync('The layout direction changed');
   },
+  reload: () => void reloadAppAsync('The layout direction changed'),
 };

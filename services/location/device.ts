@@ -23,7 +23,14 @@ async function readStatus(): Promise<LocationStatus> {
     Location.hasServicesEnabledAsync(),
   ]);
   const precise = foreground.android?.accuracy === 'fine' || foreground.ios?.accuracy === 'full';
-  return { foreground: foreground.status, background: background.status, precise, enabled };
+  // Android reports an expired "Only this time" as a refusal that may be asked about again.
+  const askable = foreground.status === 'denied' && foreground.canAskAgain;
+  return {
+    foreground: askable ? 'undetermined' : foreground.status,
+    background: background.status,
+    precise,
+    enabled,
+  };
 }
 
 /** A prompt or a page that fails to open grants nothing, which the next `status()` shows. */

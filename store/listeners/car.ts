@@ -15,8 +15,10 @@ import { observe } from './observe';
 export function listenForCar(store: AppStore, { car, i18n }: Tools): void {
   observe(
     store,
-    (state) => ({ mixes: selectMixes(state), language: selectLanguage(state) }),
-    ({ mixes, language }) => car.setCatalogue(buildCatalogue(mixes, i18n.getFixedT(language))),
+    (state) => ({ mixes: selectMixes(state), language: selectLanguage(state), unread: state.saved.unread }),
+    // Until the mixes can be read, the car's own copy of them is the better one.
+    ({ mixes, language, unread }) =>
+      unread || car.setCatalogue(buildCatalogue(mixes, i18n.getFixedT(language))),
     shallowEqual,
   );
 

@@ -2,6 +2,7 @@ import { CHECKPOINT_S } from '@/constants/drive';
 import { noteUnlock, passTime } from '@/engine/drive/drive';
 
 import { selectDrive, selectDriving, selectPreviewedWeather } from '../selectors/live';
+import { selectWantsSound } from '../selectors/sound';
 import { selectProvider } from '../selectors/speed';
 import { previewEnded } from '../slices/playback';
 import { beginRecording, checkpointDrive, endDrive, stepDrive } from '../thunks/drive';
@@ -15,6 +16,14 @@ const selectMayBegin = (state: RootState) =>
   !selectRecording(state) &&
   state.device.asking !== 'foreground' &&
   !!selectProvider(state);
+
+/** A drive that cannot be scored has nothing to end it, so it ends once it is neither heard nor seen. */
+const selectAbandoned = (state: RootState) =>
+  state.live.requested &&
+  !selectRecording(state) &&
+  !selectWantsSound(state) &&
+  !state.device.inFront &&
+  !state.device.asking;
 
 const selectEndedByItself = (state: RootState) => (selectDrive(state)?.endMs ?? null) !== null;
 
@@ -31,6 +40,7 @@ export function listenForDrive(store: AppStore, { clock, unlocks }: Tools): void
   runWhile(store, selectMayBegin, () => dispatch(beginRecording()));
   runWhile(store, selectRecording, () => clock.onTick(() => dispatch(stepDrive(passTime))));
   runWhile(store, selectEndedByItself, () => dispatch(endDrive()));
+  runWhile(store, selectAbandoned, () => dispatch(endDrive()));
   runWhile(store, selectCheckpoint, () => dispatch(checkpointDrive()));
   runWhile(store, selectCountsUnlocks, () => unlocks.onUnlock(() => dispatch(stepDrive(noteUnlock))));
   runWhile(store, selectWeatherOverruled, () => void dispatch(previewEnded()));

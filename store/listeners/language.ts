@@ -1,4 +1,7 @@
+import { shallowEqual } from 'react-redux';
+
 import { directionOf } from '@/constants/languages';
+import { defaultSettings } from '@/engine/settings';
 
 import { selectLanguage, selectSettings } from '../selectors/saved';
 import { selectWantsSpeed } from '../selectors/speed';
@@ -10,21 +13,25 @@ export function listenForLanguage(store: AppStore, { i18n }: Tools): void {
   observe(store, selectLanguage, (language) => void i18n.changeLanguage(language));
 }
 
-/** A phone mirrors its layout only by reloading: once for each change, after saving, and never during a drive. */
-export function listenForDirection(store: AppStore, { locale }: Tools): void {
-  function selectDue(state: RootState) {
-    const direction = directionOf(selectLanguage(state));
-    return state.device.inFront && !selectWantsSpeed(state) && locale.needsReload(direction) && direction;
-  }
+/**
+ * A phone mirrors its layout only by reloading: once for each change, and after saving. A change made during a drive
+ * waits until the app next comes to the front, so that neither the drive nor its summary is lost.
+ */
+export function listenForDirection(store: AppStore, { locale, vault }: Tools): void {
+  const selectDirection = (state: RootState) => directionOf(selectLanguage(state));
+  const selectDue = (state: RootState) =>
+    state.device.inFront && locale.needsReload(selectDirection(state)) && selectDirection(state);
+  const atLaunch = selectDirection(store.getState());
+  const driving = () => selectWantsSpeed(store.getState());
 
-  let tried = selectSettings(store.getState()).reloadedFor;
   runWhile(store, selectDue, (direction) => {
-    if (direction === tried) return;
-    void store.dispatch(changeSettings({ reloadedFor: direction })).then((saved) => {
-      if (!saved || selectDue(store.getState()) !== direction)
-        return store.dispatch(changeSettings({ reloadedFor: tried }));
-      tried = direction;
-      locale.reload(direction);
-    });
+    if (driving()) return;
+    locale.setDirection(direction);
+
+    const settings = selectSettings(store.getState());
+    if (settings.reloadedFor === direction) return;
+    const justWiped = direction !== atLaunch && shallowEqual(settings, defaultSettings(locale.preferences()));
+    const saving = justWiped ? vault.flush() : store.dispatch(changeSettings({ reloadedFor: direction }));
+    void saving.then((saved) => saved && !driving() && locale.reload());
   });
 }

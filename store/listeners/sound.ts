@@ -8,13 +8,14 @@ import { selectAudible, selectCoachMaySpeak, selectGains, selectWantsSound } fro
 import { notify } from '../slices/notices';
 import { focusChanged, focusGranted, paused } from '../slices/playback';
 import { speakLine } from '../thunks/settings';
+import { giveUpSound } from '../thunks/soundscapes';
 import type { AppStore, RootState, Tools } from '../types';
 import { observe, runWhile } from './observe';
 
 /** Longer than a call. An interruption that lasts so long is another music app, and must not keep GPS running. */
 const LONGEST_INTERRUPTION_MS = 60 * 60_000;
 
-export function listenForFocus(store: AppStore, { focus, clock, i18n }: Tools): void {
+export function listenForFocus(store: AppStore, { focus, clock }: Tools): void {
   focus.onChange((change) => store.dispatch(focusChanged(change)));
 
   const selectAttempt = (state: RootState) => selectWantsSound(state) && state.playback.focusAttempt;
@@ -22,8 +23,8 @@ export function listenForFocus(store: AppStore, { focus, clock, i18n }: Tools): 
     let wanted = true;
     void focus.request().then((granted) => {
       if (!wanted) return;
-      store.dispatch(granted ? focusGranted() : paused());
-      if (!granted) store.dispatch(notify('warning', i18n.t('notices.audioBusy')));
+      if (granted) store.dispatch(focusGranted());
+      else store.dispatch(giveUpSound());
     });
     return () => {
       wanted = false;
@@ -84,6 +85,7 @@ export function listenForSound(store: AppStore, { audio, clock, i18n }: Tools): 
   observe(store, selectSoundsInUse, (sounds) => audio.preload(sounds), shallowEqual);
 
   audio.onLoadError((id) => {
+    if (id === 'output') return store.dispatch(giveUpSound());
     const sound = i18n.t(id === 'coach' ? 'soundscape.coach' : `sounds.${id}`);
     store.dispatch(notify('error', i18n.t('notices.soundFailed', { sound })));
   });

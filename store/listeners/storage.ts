@@ -1,14 +1,7 @@
+import { readEssentials, readRecentTrips } from '../thunks/storage';
 import { recoverTrip } from '../thunks/trips';
 import type { AppStore, Tools } from '../types';
 import { observe } from './observe';
-
-export const readEssentials = ({ vault }: Tools) =>
-  vault.read(
-    ({ settings }) => settings.read(),
-    ({ mixes }) => mixes.read(),
-  );
-
-export const readRecentTrips = ({ vault }: Tools) => vault.read(({ archive }) => archive.read());
 
 export function listenForStorage(store: AppStore, tools: Tools): void {
   observe(
@@ -23,7 +16,7 @@ export function listenForStorage(store: AppStore, tools: Tools): void {
 
   // Coming back is a chance to read what a locked phone would not give. Leaving may be the last chance to write.
   tools.lifecycle.onChange((inFront) => {
-    if (inFront) void Promise.all([readEssentials(tools), readRecentTrips(tools)]);
+    if (inFront) void Promise.all([store.dispatch(readEssentials()), store.dispatch(readRecentTrips())]);
     void tools.vault.flush();
   });
 }

@@ -66,7 +66,8 @@ export function createTripArchive(desk: Desk) {
     adopt(number, page);
   }
 
-  let changed = false;
+  /** Counts changes, so that the recent trips are measured only when there has been one. */
+  let [changes, settled] = [0, 0];
 
   return {
     /** Every trip that has been read, newest first. */
@@ -77,21 +78,23 @@ export function createTripArchive(desk: Desk) {
     readOlder: () => readSince(unopened?.[0] ?? Infinity),
 
     put(trips: Trip[]) {
-      changed = true;
+      changes++;
       trips.forEach(({ id }) => deleted.delete(id));
       recent.edit((others) => orderTrips([...trips, ...others]));
     },
 
     remove(trip: Trip) {
-      changed = true;
+      changes++;
       deleted.set(trip.id, trip);
       entries().forEach((entry) => entry.edit(without(new Set([trip.id]))));
     },
 
     async flush() {
-      if (changed) {
+      if (settled < changes) {
+        const settling = changes;
         await readSince(Infinity);
         for (const trips of overflowPages(recent.value())) await movePage(trips);
+        settled = settling;
       }
       for (const entry of entries().reverse()) await entry.flush();
     },

@@ -49,12 +49,12 @@ export function createVault({ storage, newId }: Services, defaults: Settings, li
     });
   }
 
-  async function attempt(work: Promise<void>, problem: StorageProblem): Promise<boolean> {
+  async function attempt(work: Promise<void>, problem: StorageProblem | null): Promise<boolean> {
     try {
       await work;
       return true;
     } catch (error) {
-      problems.add(error instanceof NewerFormatError ? 'dataTooNew' : problem);
+      if (problem) problems.add(error instanceof NewerFormatError ? 'dataTooNew' : problem);
       return false;
     }
   }
@@ -66,7 +66,7 @@ export function createVault({ storage, newId }: Services, defaults: Settings, li
   }
 
   /** One step's failure does not stop the next, but nothing comes before a wipe that is still owed. */
-  async function perform(problem: StorageProblem, steps: Step[]): Promise<boolean> {
+  async function perform(problem: StorageProblem | null, steps: Step[]): Promise<boolean> {
     if (wipeOwed && !(await attempt(retryOnce(removeEverything), 'deleteFailed'))) return false;
     const current = shelves;
     let succeeded = true;
@@ -74,7 +74,7 @@ export function createVault({ storage, newId }: Services, defaults: Settings, li
     return succeeded;
   }
 
-  function enqueue(problem: StorageProblem, ...steps: Step[]): Promise<boolean> {
+  function enqueue(problem: StorageProblem | null, ...steps: Step[]): Promise<boolean> {
     queue = queue.then(() => perform(problem, steps));
     // Apart from the queue, so that a listener that throws cannot jam it.
     return queue.then((succeeded) => {
@@ -85,9 +85,9 @@ export function createVault({ storage, newId }: Services, defaults: Settings, li
     });
   }
 
-  const flush = () =>
+  const flush = ({ quietly = false } = {}) =>
     enqueue(
-      'writeFailed',
+      quietly ? null : 'writeFailed',
       ({ settings }) => settings.flush(),
       ({ mixes }) => mixes.flush(),
       ({ archive }) => archive.flush(),
@@ -96,10 +96,11 @@ export function createVault({ storage, newId }: Services, defaults: Settings, li
   return {
     read: (...steps: Step[]) => enqueue('readFailed', ...steps),
     flush,
-    change(edit: (shelves: Shelves) => void) {
+    /** `quietly` leaves a failure unreported, for a change that the user did not make and that will come again. */
+    change(edit: (shelves: Shelves) => void, options?: { quietly: boolean }) {
       edit(shelves);
       publish();
-      return flush();
+      return flush(options);
     },
     wipe() {
       shelves = openShelves();

@@ -40,9 +40,17 @@ export const draftSlice = createSlice({
     draftStarted: (state) => replace(state, BLANK),
     draftRestored: (state) =>
       state.setAside ? replace({ ...state, setAside: null }, state.setAside) : state,
+    setAsideDropped: (state) => void (state.setAside = null),
     draftsForgotten: () => initialState,
   },
 });
 
-export const { layerChanged, draftChanged, mixLoaded, draftStarted, draftRestored, draftsForgotten } =
-  draftSlice.actions;
+export const {
+  layerChanged,
+  draftChanged,
+  mixLoaded,
+  draftStarted,
+  draftRestored,
+  setAsideDropped,
+  draftsForgotten,
+} = draftSlice.actions;

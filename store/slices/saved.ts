@@ -4,8 +4,8 @@ import { defaultSettings } from '@/engine/settings';
 
 import type { SavedData } from '../persistence/vault';
 
-/** `ready` and `tripsReady` say that reading has been tried, not that it worked. */
-type SavedState = SavedData & { ready: boolean; tripsReady: boolean };
+/** `ready` and `tripsReady` say that reading has been tried, and `unread` that it failed for the settings or the mixes. */
+type SavedState = SavedData & { ready: boolean; tripsReady: boolean; unread: boolean };
 
 const initialState: SavedState = {
   settings: defaultSettings({ languageTags: [], region: null }),
@@ -14,6 +14,7 @@ const initialState: SavedState = {
   hasOlderTrips: false,
   ready: false,
   tripsReady: false,
+  unread: false,
 };
 
 export const savedSlice = createSlice({

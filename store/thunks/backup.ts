@@ -6,22 +6,16 @@ import { readBackup, writeBackup, type Backup } from '@/engine/records/backup';
 import type { Salvaged } from '@/engine/records/salvage';
 import { orderTrips } from '@/engine/records/trip-pages';
 
-import type { Vault } from '../persistence/vault';
-import { selectMixes, selectSettings, selectTrips } from '../selectors/saved';
+import { selectDraftMix, selectMixes, selectSettings, selectTrips } from '../selectors/saved';
+import { mixLoaded } from '../slices/draft';
 import { notify } from '../slices/notices';
 import type { Thunk } from '../types';
-
-const readEverything = (vault: Vault) =>
-  vault.read(
-    ({ settings }) => settings.read(),
-    ({ mixes }) => mixes.read(),
-    ({ archive }) => archive.readSince(-Infinity),
-  );
+import { readEverything } from './storage';
 
 export const exportBackup =
   (): Thunk<Promise<void>> =>
-  async (dispatch, getState, { vault, files, clock, i18n }) => {
-    if (!(await readEverything(vault))) return;
+  async (dispatch, getState, { files, clock, i18n }) => {
+    if (!(await dispatch(readEverything()))) return;
     const state = getState();
     const json = writeBackup({
       settings: selectSettings(state),
@@ -37,7 +31,7 @@ export const exportBackup =
 
 export const importBackup =
   (): Thunk<Promise<void>> =>
-  async (dispatch, getState, { vault, files, i18n }) => {
+  async (dispatch, getState, { files, i18n }) => {
     const openPicked = async () => {
       const file = await files.pick();
       if (!file) return null;
@@ -49,7 +43,7 @@ export const importBackup =
 
     if (typeof backup === 'string')
       dispatch(notify('error', i18n.t(`backup.${backup}`, { max: MAX_BACKUP_MB })));
-    else if (backup && (await readEverything(vault))) await dispatch(mergeBackup(backup));
+    else if (backup && (await dispatch(readEverything()))) await dispatch(mergeBackup(backup));
   };
 
 const mergeBackup =
@@ -60,7 +54,7 @@ const mergeBackup =
     const newTrips = orderTrips(backup.trips).filter(
       ({ id, status }) => status === 'completed' && !known.has(id),
     );
-    const { added, updated, overLimit } = mergeMixes(own.mixes, backup.mixes);
+    const { mixes: merged, added, updated, overLimit } = mergeMixes(own.mixes, backup.mixes);
 
     // Settings come along only into an empty app, as on a new phone, where they replace nothing of value.
     const { unit, coachVolume, sensitivity } = backup.settings;
@@ -68,9 +62,11 @@ const mergeBackup =
 
     const written = await vault.change(({ settings, mixes, archive }) => {
       if (restoresSettings) settings.edit((current) => ({ ...current, unit, coachVolume, sensitivity }));
-      mixes.edit((current) => mergeMixes(current, backup.mixes).mixes);
+      mixes.edit(() => merged);
       if (newTrips.length > 0) archive.put(newTrips);
     });
+    const open = selectDraftMix(getState());
+    if (open && !getState().draft.current.unsaved) dispatch(mixLoaded(open));
     if (!written) return;
 
     const report = [

@@ -4,14 +4,19 @@ import { findSoundscape, neighbourId } from '@/engine/soundscapes';
 
 import { selectMixes, selectSoundscape } from '../selectors/saved';
 import { deviceChanged } from '../slices/device';
+import { standingChanged } from '../slices/live';
 import { paused, played } from '../slices/playback';
 import type { Thunk } from '../types';
 import { endDrive } from './drive';
 import { playSoundscape } from './soundscapes';
+import { readEssentials } from './storage';
 
 export const obeyCar =
   (command: CarCommand): Thunk =>
-  (dispatch, getState, { car, i18n }) => {
+  async (dispatch, getState, { car, i18n }) => {
+    // A locked phone may have refused the first read, and no screen will come to the front to prompt another.
+    if (getState().saved.unread) await dispatch(readEssentials());
+
     const current = selectSoundscape(getState());
     const mixes = selectMixes(getState());
     const playOrSay = (id: string | null | undefined, refusal: string) =>
@@ -41,6 +46,7 @@ export const changeConnection =
     if (connection === 'none' && device.connection !== 'none') {
       dispatch(paused());
       if (live.recording && !live.requested) dispatch(endDrive());
+      dispatch(standingChanged(false));
     }
     dispatch(deviceChanged({ connection }));
   };

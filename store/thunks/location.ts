@@ -21,14 +21,17 @@ export const askForLocation =
 
     const status = getState().device.location;
     const unasked = status?.foreground === 'granted' && status.background === 'undetermined';
-    const explain = unasked && !selectSettings(getState()).backgroundDeclined;
-    dispatch(deviceChanged({ asking: explain ? 'explanation' : null }));
+    const { backgroundAnswer } = selectSettings(getState());
+    // iOS forgets at each launch that it has prompted. Asking again shows nothing, and reveals the answer.
+    if (unasked && backgroundAnswer === 'continue') return dispatch(askForBackground());
+    dispatch(deviceChanged({ asking: unasked && !backgroundAnswer ? 'explanation' : null }));
   };
 
 export const askForBackground =
   (): Thunk<Promise<void>> =>
   async (dispatch, _getState, { location }) => {
     dispatch(deviceChanged({ asking: 'background' }));
+    void dispatch(changeSettings({ backgroundAnswer: 'continue' }));
     await location.requestBackground();
     await dispatch(checkLocation());
     dispatch(deviceChanged({ asking: null }));
@@ -36,7 +39,7 @@ export const askForBackground =
 
 export const declineBackground = (): Thunk => (dispatch) => {
   dispatch(deviceChanged({ asking: null }));
-  void dispatch(changeSettings({ backgroundDeclined: true }));
+  void dispatch(changeSettings({ backgroundAnswer: 'notNow' }));
 };
 
 export const mendLocation =

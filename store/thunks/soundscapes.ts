@@ -3,7 +3,8 @@ import { worldSoundscape } from '@/engine/soundscapes';
 
 import { selectSoundscape } from '../selectors/saved';
 import { draftChanged } from '../slices/draft';
-import { played } from '../slices/playback';
+import { notify } from '../slices/notices';
+import { paused, played } from '../slices/playback';
 import type { Thunk } from '../types';
 import { changeSettings } from './settings';
 
@@ -25,4 +26,14 @@ export const switchCoach =
 
     void vault.change(({ mixes }) => mixes.edit((all) => withMixChanged(all, mix.id, { coachEnabled })));
     if (getState().draft.current.mixId === mix.id) dispatch(draftChanged({ coachEnabled }));
+  };
+
+/** The system will not let the sound start. That is said wherever the driver is looking, and not saved for later. */
+export const giveUpSound =
+  (): Thunk =>
+  (dispatch, getState, { car, i18n }) => {
+    const { connection, inFront } = getState().device;
+    dispatch(paused());
+    if (connection !== 'none') car.showNotice(i18n.t('notices.audioBusy'));
+    if (inFront) dispatch(notify('warning', i18n.t('notices.audioBusy')));
   };

@@ -1,7 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { subWeeks } from 'date-fns/subWeeks';
 
-import { MIN_TRIP_S } from '@/constants/drive';
+import { CHECKPOINT_S, MIN_TRIP_S } from '@/constants/drive';
 import { PROGRESS_WEEKS } from '@/constants/limits';
 import { closeTrip } from '@/engine/drive/trip';
 import type { Trip } from '@/engine/drive/types';
@@ -15,7 +15,9 @@ export const storeTrip =
   (trip: Trip): Thunk<boolean> =>
   (_dispatch, _getState, { vault }) => {
     const kept = trip.status !== 'discarded';
-    void vault.change(({ archive }) => (kept ? archive.put([trip]) : archive.remove(trip)));
+    // A full disk is reported at a drive's first checkpoint and at its end, not twice a minute in between.
+    const quietly = trip.status === 'recording' && trip.durationS >= 2 * CHECKPOINT_S;
+    void vault.change(({ archive }) => (kept ? archive.put([trip]) : archive.remove(trip)), { quietly });
     return kept;
   };
 

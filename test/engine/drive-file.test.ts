@@ -26,6 +26,7 @@ test.each([
   ['time,speed\n0,1', 'header row naming t_ms and speed_mps'],
   ['t_ms,speed_mps\n', 'no rows'],
   ['t_ms,speed_mps\n0,1\n1000,fast', 'line 3: speed_mps is "fast"'],
+  ['t_ms;speed_mps\n1.000;2,5', 'line 2: t_ms is "1.000"'],
   ['t_ms,speed_mps\n,1', 'line 2: t_ms needs a time'],
 ])('%j is refused with its cause', (text, cause) => {
   expect(() => parseDriveFile(text)).toThrow(cause);

@@ -75,7 +75,7 @@ test('progress weighs this week’s score by driving time, against last week, ov
   const trip = (hoursAgo, overall, minutes) =>
     makeTrip(hoursAgo, {
       overall,
-      durationS: minutes * 60,
+      ratedS: minutes * 60,
       distanceM: minutes * 1000,
       smoothMinutes: minutes / 10,
     });

@@ -1,9 +1,10 @@
 import { selectCalm } from '@/store/selectors/live';
 import { selectLocationProblem } from '@/store/selectors/speed';
 import { requestDrive, stopDrive } from '@/store/thunks/drive';
-import { changeSettings } from '@/store/thunks/settings';
+import { changeSettings, deleteAllData } from '@/store/thunks/settings';
 
-import { launch, settle, steady } from '../support/launch';
+import { createServices, launch, settle, steady } from '../support/launch';
+import { createMemoryStorage } from '../support/memory-storage';
 
 async function driving(answers) {
   const app = await launch();
@@ -48,6 +49,20 @@ test('with location refused no trip is recorded, and Stop just stops the sound',
   expect([app.audio.layers, app.notices(), [...app.storage.data.keys()]]).toEqual([null, [], []]);
 });
 
+test('a drive that cannot be scored lets go of the tick once it is neither heard nor seen', async () => {
+  const app = await driving({ foreground: 'denied' });
+  app.lifecycle.setInFront(false);
+  app.focus.change('outputLost');
+  expect(app.clock.ticking()).toBe(false);
+});
+
+test('the background sheet is shown once, even if the system forgets that it has prompted', async () => {
+  const app = await launch({ storage: createMemoryStorage({ settings: { backgroundAnswer: 'continue' } }) });
+  app.location.forgetPrompts();
+  await app.run(requestDrive());
+  expect([app.select((state) => state.device.asking), app.location.asked.background]).toEqual([null, true]);
+});
+
 test('location switched off and on from the quick settings is noticed', async () => {
   const app = await driving();
   app.location.answers.enabled = false;
@@ -66,11 +81,22 @@ describe('mirroring on a phone', () => {
     expect(app.locale.reloads).toEqual([]);
 
     await app.run(stopDrive());
+    expect(app.locale.reloads).toEqual([]);
+    [false, true].forEach(app.lifecycle.setInFront);
+    await settle();
     expect(app.locale.reloads).toMatchObject([{ direction: 'rtl', stored: { language: 'ar' } }]);
 
     const unmirrored = await launch({ storage: app.storage });
     await settle();
     expect(unmirrored.locale.reloads).toEqual([]);
+  });
+
+  test('after Delete all data, reloads and still leaves nothing stored', async () => {
+    const services = createServices({ storage: createMemoryStorage({ settings: { language: 'ar' } }) });
+    services.locale.direction = 'rtl';
+    const app = await launch({}, services);
+    await app.run(deleteAllData());
+    expect([app.locale.reloads, app.storage.data.size]).toEqual([[{ direction: 'ltr', stored: null }], 0]);
   });
 
   test('does not reload while the choice cannot be saved', async () => {

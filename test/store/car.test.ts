@@ -185,3 +185,24 @@ test('with no permission the car plays, prompts for nothing, and says that scori
   expect([app.location.asked.foreground, app.speed.watching()]).toEqual([false, []]);
   expect(app.audio.layers).not.toBeNull();
 });
+
+test('mixes that a locked phone would not give are read again for a command, and the car keeps its list', async () => {
+  const app = await connected('projected', ({ storage }) => (storage.fails = () => true));
+  expect(app.car.savedCatalogue()).toBeNull();
+  app.storage.fails = () => false;
+  expect(await app.send('playItem', { id: MIXES[1].id })).toMatchObject({
+    title: 'Ocean nap',
+    playing: true,
+  });
+  expect(app.car.savedCatalogue().tabs[1].items).toHaveLength(2);
+});
+
+test('an output that will not start pauses, and the car says so', async () => {
+  const app = await connected();
+  await app.send('play');
+  app.audio.failToLoad('output');
+  expect(app.car.screen.get()).toMatchObject({
+    card: { playing: false },
+    notice: expect.stringContaining('audio'),
+  });
+});

@@ -34,7 +34,8 @@ export function createServices({
     reloads: [],
     preferences: () => ({ languageTags, region }),
     needsReload: (direction) => direction !== locale.direction,
-    reload: (direction) => void locale.reloads.push({ direction, stored: storage.json('settings') }),
+    setDirection: (direction) => void (locale.next = direction),
+    reload: () => void locale.reloads.push({ direction: locale.next, stored: storage.json('settings') }),
   };
   return { ...createStandIns(NOW), audio: createRecordingAudio(), storage, files, locale, newId: randomUUID };
 }
