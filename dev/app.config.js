@@ -1,4 +1,4 @@
-const { name, slug, scheme, version, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, scheme, version, userInterfaceStyle, experiments } = require('../app.json').expo;
 
 module.exports = {
   name,
@@ -6,6 +6,7 @@ module.exports = {
   scheme,
   version,
   userInterfaceStyle,
+  experiments,
   platforms: ['web'],
   web: { favicon: require.resolve('../assets/images/favicon.png') },
 };

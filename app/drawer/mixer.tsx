@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,7 +26,9 @@ function DraftLayer({ soundId }: { soundId: SoundId }) {
   const layer = useAppSelector((state) =>
     state.draft.current.layers.find((each) => each.soundId === soundId),
   );
-  return layer && <LayerRow layer={layer} onChange={(changed) => dispatch(adjustLayer(changed))} />;
+  // The thumb and the sound follow the finger first, and the row's figure when there is time.
+  const shown = useDeferredValue(layer);
+  return shown && <LayerRow layer={shown} onChange={(changed) => dispatch(adjustLayer(changed))} />;
 }
 
 function MixerScreen({ navigation }: DrawerScreen) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import AppText from '@/components/AppText';
 import Card from '@/components/Card';
@@ -13,10 +14,13 @@ import { selectWeeks } from '@/store/selectors/saved';
 
 const NO_VALUE = '–';
 
+/** Reading older trips changes none of these weeks. */
+const sameWeeks = (a: Week[], b: Week[]) => a.every((week, index) => shallowEqual(week, b[index]));
+
 function ProgressCard() {
   const { t } = useTranslation();
   const formats = useFormats();
-  const weeks = useAppSelector((state) => selectWeeks(state, formats.weekStartsOn));
+  const weeks = useAppSelector((state) => selectWeeks(state, formats.weekStartsOn), sameWeeks);
 
   function compare(
     label: string,

@@ -8,9 +8,9 @@ import VolumeSlider from '@/components/VolumeSlider';
 import { SOUND_ICONS } from '@/constants/icons';
 import { GAP, MIN_TARGET, RADIUS } from '@/constants/layout';
 import { useTheme } from '@/context/theme';
-import type { Layer } from '@/engine/mix/types';
+import type { Layer, LayerChange } from '@/engine/mix/types';
 
-export type LayerRowProps = { layer: Layer; onChange(layer: Layer): void };
+export type LayerRowProps = { layer: Layer; onChange(change: LayerChange): void };
 
 /** One sound of the Mixer. Moving the slider of a sound that is off switches it on. */
 function LayerRow({ layer, onChange }: LayerRowProps) {
@@ -37,10 +37,10 @@ function LayerRow({ layer, onChange }: LayerRowProps) {
           label={t('mixer.volumeOf', { sound })}
           value={volume}
           dimmed={!enabled}
-          onChange={(next) => next !== volume && onChange({ soundId, enabled: true, volume: next })}
+          onChange={(next) => onChange({ soundId, enabled: true, volume: next })}
         />
       </View>
-      <OnOffSwitch label={sound} value={enabled} onChange={(on) => onChange({ ...layer, enabled: on })} />
+      <OnOffSwitch label={sound} value={enabled} onChange={(on) => onChange({ soundId, enabled: on })} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
-import type { KeyboardEvent } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { useState, type KeyboardEvent } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { TEAL } from '@/constants/colors';
 import { MIN_TARGET } from '@/constants/layout';
@@ -15,12 +15,24 @@ export type VolumeSliderProps = {
   dimmed?: boolean;
   onChange(value: number): void;
   /** The thumb was let go, or a key has moved it. */
-  onRelease?(value: number): void;
+  onRelease?(): void;
 };
+
+/** Stops a browser from laying out the whole page each time that the thumb moves. */
+const ISOLATED: { outside?: object; inside?: object } =
+  Platform.OS === 'web' ? { outside: { display: 'block' }, inside: { contain: 'size layout' } } : {};
 
 function VolumeSlider({ label, value, dimmed, onChange, onRelease }: VolumeSliderProps) {
   const { colors, direction } = useTheme();
   const tint = dimmed ? colors.off : TEAL.deep;
+
+  // While it is held the thumb is the finger's. Feeding it values that arrive late would pull it back.
+  const [heldAt, setHeldAt] = useState<number | null>(null);
+
+  function handleRelease() {
+    setHeldAt(null);
+    onRelease?.();
+  }
 
   function handleKeyDown(event: KeyboardEvent) {
     const right = direction === 'rtl' ? -1 : 1;
@@ -39,7 +51,7 @@ function VolumeSlider({ label, value, dimmed, onChange, onRelease }: VolumeSlide
     event.preventDefault();
     const next = clamp(value + step, 0, 100);
     onChange(next);
-    onRelease?.(next);
+    onRelease?.();
   }
 
   // In a browser the library's slider has no value or keyboard of its own, and reads the pointer left to right.
@@ -53,21 +65,24 @@ function VolumeSlider({ label, value, dimmed, onChange, onRelease }: VolumeSlide
   };
 
   return (
-    <Slider
-      {...web}
-      accessibilityLabel={label}
-      value={value}
-      minimumValue={0}
-      maximumValue={100}
-      step={1}
-      tapToSeek
-      minimumTrackTintColor={tint}
-      maximumTrackTintColor={colors.rule}
-      thumbTintColor={tint}
-      onValueChange={onChange}
-      onSlidingComplete={onRelease}
-      style={styles.slider}
-    />
+    <View style={ISOLATED.outside}>
+      <Slider
+        {...web}
+        accessibilityLabel={label}
+        value={heldAt ?? value}
+        minimumValue={0}
+        maximumValue={100}
+        step={1}
+        tapToSeek
+        minimumTrackTintColor={tint}
+        maximumTrackTintColor={colors.rule}
+        thumbTintColor={tint}
+        onValueChange={onChange}
+        onSlidingStart={() => setHeldAt(value)}
+        onSlidingComplete={handleRelease}
+        style={[styles.slider, ISOLATED.inside]}
+      />
+    </View>
   );
 }
 

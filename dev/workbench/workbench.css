@@ -36,10 +36,14 @@
   border-radius: 36px;
   box-shadow: 0 12px 36px #0003;
   /* Keeps the drawer, sheets and toasts inside the frame. */
-  contain: paint;
+  contain: strict;
+  will-change: transform;
 }
 
 .panel {
+  /* A layer of its own, so that the app never waits for it to be painted. */
+  contain: strict;
+  will-change: transform;
   flex: 1;
   max-width: 860px;
   overflow-y: auto;

@@ -7,6 +7,8 @@ export type Layer = {
   volume: number;
 };
 
+export type LayerChange = Pick<Layer, 'soundId'> & Partial<Layer>;
+
 export type Mix = {
   id: string;
   name: string;

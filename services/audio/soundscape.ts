@@ -8,7 +8,7 @@ import type { Random } from './motion';
 import type { Output } from './output';
 import type { Decoded } from './web-audio';
 
-const FADE_IN_S = 0.4;
+const FADE_IN_S = 0.2;
 const FADE_OUT_S = 0.25;
 
 /** Wind rises in this share of a fade and dies away over all of it, so one brisk second is a gust. */

@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { SOUND_IDS } from '@/constants/sounds';
 import { allLayers, isAudible } from '@/engine/mix/layers';
-import type { Layer, Mix } from '@/engine/mix/types';
+import type { Layer, LayerChange, Mix } from '@/engine/mix/types';
 
 /** What is on the Mixer. `mixId` is the saved mix that it came from. */
 type Draft = { layers: Layer[]; coachEnabled: boolean; mixId: string | null; unsaved: boolean };
@@ -23,8 +24,8 @@ export const draftSlice = createSlice({
   name: 'draft',
   initialState,
   reducers: {
-    layerChanged({ current }, { payload }: PayloadAction<Layer>) {
-      current.layers[current.layers.findIndex(({ soundId }) => soundId === payload.soundId)] = payload;
+    layerChanged({ current }, { payload }: PayloadAction<LayerChange>) {
+      Object.assign(current.layers[SOUND_IDS.indexOf(payload.soundId)] ?? {}, payload);
       current.unsaved = true;
     },
     draftChanged({ current }, { payload }: PayloadAction<Partial<Draft>>) {

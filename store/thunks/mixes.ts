@@ -2,7 +2,7 @@ import { MAX_MIXES } from '@/constants/limits';
 import { isAudible } from '@/engine/mix/layers';
 import { withMix, withMixChanged, withoutMix } from '@/engine/mix/library';
 import { findByName } from '@/engine/mix/names';
-import type { Layer, Mix } from '@/engine/mix/types';
+import type { LayerChange, Mix } from '@/engine/mix/types';
 import { DEFAULT_SOUNDSCAPE, worldSoundscape } from '@/engine/soundscapes';
 
 import { selectMixes, selectSoundscape } from '../selectors/saved';
@@ -15,7 +15,7 @@ import { chooseSoundscape, playSoundscape } from './soundscapes';
 
 /** When the mix that plays is about to be edited, the sound goes with the edits. */
 const followDraft = (): Thunk => (dispatch, getState) => {
-  if (selectDraftHeard(getState())) dispatch(previewed('draft'));
+  if (getState().playback.preview !== 'draft' && selectDraftHeard(getState())) dispatch(previewed('draft'));
 };
 
 export const adjustCoach =
@@ -27,7 +27,7 @@ export const adjustCoach =
 
 /** Changes a row of the Mixer. Switching a sound on starts the preview. */
 export const adjustLayer =
-  (layer: Layer): Thunk =>
+  (layer: LayerChange): Thunk =>
   (dispatch, getState) => {
     const wasOn = getState().draft.current.layers.some(
       ({ soundId, enabled }) => enabled && soundId === layer.soundId,
