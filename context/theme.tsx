@@ -5,7 +5,7 @@ import { LATIN, typefaceOf, type Typeface } from '@/config/fonts';
 import { DARK, LIGHT, type Palette } from '@/constants/colors';
 import { directionOf, type Direction, type Language } from '@/constants/languages';
 
-export type Theme = {
+type Theme = {
   colors: Palette;
   dark: boolean;
   typeface: Typeface;

@@ -1,5 +1,5 @@
 import { feedSample, passTime, startDrive } from '@/engine/drive/drive';
-import { isPhoneFix } from '@/engine/drive/samples';
+import { sourceOf } from '@/engine/drive/samples';
 import { closeTrip, tripSoFar } from '@/engine/drive/trip';
 import type { SpeedSample, Trip } from '@/engine/drive/types';
 import { DEFAULT_SOUNDSCAPE } from '@/engine/soundscapes';
@@ -14,6 +14,6 @@ export function replayTrip(samples: SpeedSample[], id: string): Trip {
   const last = samples.at(-1);
   const drive = last ? feedSample(driven, last, 'normal') : driven;
   const stopped = passTime(drive, Math.max(drive.elapsedMs, (last?.t ?? 0) - drive.timeline.originMs));
-  const source = samples.some(isPhoneFix) ? 'phone_gps' : 'car_speed';
+  const source = drive.last ? sourceOf(drive.last) : 'phone_gps';
   return closeTrip(tripSoFar(stopped, { id, source, soundscapeRef: DEFAULT_SOUNDSCAPE.id }));
 }

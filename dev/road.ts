@@ -5,7 +5,7 @@ import { follow, ROUTES, type RouteName } from './routes';
 import { createSignal } from './signal';
 import type { StandIns } from './stand-ins';
 
-export const PEDAL_FORCES = { light: 0.9, firm: 2, hard: 3.8 } as const;
+const PEDAL_FORCES = { light: 0.9, firm: 2, hard: 3.8 } as const;
 
 const HARSH_BRAKE_MPS = 5;
 const TOP_SPEED = 55;

@@ -3,7 +3,7 @@ export type Unsubscribe = () => void;
 /** Registers a listener, and returns what removes it. */
 export type Subscribe<T = void> = (listener: (event: T) => void) => Unsubscribe;
 
-export type Channel<T = void> = { subscribe: Subscribe<T>; emit(event: T): void; listenerCount(): number };
+type Channel<T = void> = { subscribe: Subscribe<T>; emit(event: T): void; listenerCount(): number };
 
 export function createChannel<T = void>(): Channel<T> {
   const listeners = new Set<(event: T) => void>();

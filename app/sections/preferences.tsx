@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import AppText from '@/components/AppText';
 import ChoicePill from '@/components/ChoicePill';
@@ -20,22 +20,12 @@ function CoachVolume() {
   const volume = useAppSelector((state) => selectSettings(state).coachVolume);
 
   return (
-    <View>
-      <View style={styles.volume}>
-        <AppText weight="medium" style={styles.volumeTitle}>
-          {t('settings.coachVolume')}
-        </AppText>
-        <AppText size="small" color="muted" figures>
-          {volume}
-        </AppText>
-      </View>
-      <VolumeSlider
-        label={t('settings.coachVolume')}
-        value={volume}
-        onChange={(coachVolume) => dispatch(changeSettings({ coachVolume }))}
-        onRelease={() => dispatch(auditionCoach())}
-      />
-    </View>
+    <VolumeSlider
+      title={t('settings.coachVolume')}
+      value={volume}
+      onChange={(coachVolume) => dispatch(changeSettings({ coachVolume }))}
+      onRelease={() => dispatch(auditionCoach())}
+    />
   );
 }
 
@@ -81,8 +71,6 @@ function Preferences() {
 
 const styles = StyleSheet.create({
   next: { marginTop: GAP.small },
-  volume: { flexDirection: 'row', alignItems: 'baseline', gap: GAP.small },
-  volumeTitle: { flex: 1 },
 });
 
 export default Preferences;

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '@/components/AppText';
 import Icon from '@/components/Icon';
 import OnOffSwitch from '@/components/OnOffSwitch';
 import VolumeSlider from '@/components/VolumeSlider';
@@ -25,15 +24,8 @@ function LayerRow({ layer, onChange }: LayerRowProps) {
         <Icon name={SOUND_ICONS[soundId]} color={enabled ? colors.onTint : colors.muted} />
       </View>
       <View style={styles.middle}>
-        <View style={styles.labels}>
-          <AppText weight="medium" style={styles.name}>
-            {sound}
-          </AppText>
-          <AppText size="small" color="muted" figures>
-            {volume}
-          </AppText>
-        </View>
         <VolumeSlider
+          title={sound}
           label={t('mixer.volumeOf', { sound })}
           value={volume}
           dimmed={!enabled}
@@ -54,15 +46,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.card,
   },
-  middle: { flex: 1 },
-  labels: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    gap: GAP.small,
-    marginTop: GAP.medium,
-    marginBottom: -4,
-  },
-  name: { flex: 1 },
+  middle: { flex: 1, paddingTop: GAP.medium },
 });
 
 export default LayerRow;

@@ -2,13 +2,16 @@ import Slider from '@react-native-community/slider';
 import { useState, type KeyboardEvent } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import AppText from '@/components/AppText';
 import { TEAL } from '@/constants/colors';
-import { MIN_TARGET } from '@/constants/layout';
+import { GAP, MIN_TARGET } from '@/constants/layout';
 import { useTheme } from '@/context/theme';
 import { clamp } from '@/utils/numbers';
 
 export type VolumeSliderProps = {
-  label: string;
+  title: string;
+  /** What a screen reader says, when the title is not enough. */
+  label?: string;
   /** 0 to 100. */
   value: number;
   /** Drawn in grey, but still movable. */
@@ -22,7 +25,7 @@ export type VolumeSliderProps = {
 const ISOLATED: { outside?: object; inside?: object } =
   Platform.OS === 'web' ? { outside: { display: 'block' }, inside: { contain: 'size layout' } } : {};
 
-function VolumeSlider({ label, value, dimmed, onChange, onRelease }: VolumeSliderProps) {
+function VolumeSlider({ title, label = title, value, dimmed, onChange, onRelease }: VolumeSliderProps) {
   const { colors, direction } = useTheme();
   const tint = dimmed ? colors.off : TEAL.deep;
 
@@ -65,28 +68,40 @@ function VolumeSlider({ label, value, dimmed, onChange, onRelease }: VolumeSlide
   };
 
   return (
-    <View style={ISOLATED.outside}>
-      <Slider
-        {...web}
-        accessibilityLabel={label}
-        value={heldAt ?? value}
-        minimumValue={0}
-        maximumValue={100}
-        step={1}
-        tapToSeek
-        minimumTrackTintColor={tint}
-        maximumTrackTintColor={colors.rule}
-        thumbTintColor={tint}
-        onValueChange={onChange}
-        onSlidingStart={() => setHeldAt(value)}
-        onSlidingComplete={handleRelease}
-        style={[styles.slider, ISOLATED.inside]}
-      />
+    <View>
+      <View style={styles.heading}>
+        <AppText weight="medium" style={styles.title}>
+          {title}
+        </AppText>
+        <AppText size="small" color="muted" figures>
+          {value}
+        </AppText>
+      </View>
+      <View style={ISOLATED.outside}>
+        <Slider
+          {...web}
+          accessibilityLabel={label}
+          value={heldAt ?? value}
+          minimumValue={0}
+          maximumValue={100}
+          step={1}
+          tapToSeek
+          minimumTrackTintColor={tint}
+          maximumTrackTintColor={colors.rule}
+          thumbTintColor={tint}
+          onValueChange={onChange}
+          onSlidingStart={() => setHeldAt(value)}
+          onSlidingComplete={handleRelease}
+          style={[styles.slider, ISOLATED.inside]}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'baseline', gap: GAP.small, marginBottom: -4 },
+  title: { flex: 1 },
   slider: { height: MIN_TARGET },
 });
 

@@ -10,7 +10,7 @@ const CALM_REFRESH_S = 10;
 /** A calm value, and when in the drive it was taken. */
 export type CalmReading = { calm: number; atMs: number };
 
-export type CardStatus = {
+type CardStatus = {
   playing: boolean;
   connection: Connection;
   /** A drive should be scored now, but there is no speed to be had. */

@@ -20,7 +20,7 @@ export type Reading = SpeedSample & {
   wideAccel?: number;
 };
 
-export type Motion = {
+type Motion = {
   reading: Reading;
   /** The readings that may yet serve as a reference, oldest first. */
   recent: Reading[];

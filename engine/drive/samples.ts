@@ -1,6 +1,6 @@
 import { MOVING_SPEED } from '@/constants/drive';
 
-import type { SpeedSample } from './types';
+import type { SpeedSample, Trip } from './types';
 
 const WORST_ACCURACY_M = 25;
 /** Faster than any road car. With no earlier sample to expose it as a glitch, it would count as distance. */
@@ -12,6 +12,9 @@ export function isUsable({ t, speedMps, accuracyM }: SpeedSample): boolean {
 }
 
 export const isPhoneFix = (sample: SpeedSample) => sample.accuracyM !== null;
+
+export const sourceOf = (sample: SpeedSample): Trip['source'] =>
+  isPhoneFix(sample) ? 'phone_gps' : 'car_speed';
 
 export const isMoving = (sample: SpeedSample) => sample.speedMps >= MOVING_SPEED;
 

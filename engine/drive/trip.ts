@@ -8,7 +8,7 @@ import { secondsBetween } from './samples';
 import { overallScore, scorePillars } from './score';
 import type { HarshEvent, ScoreFacts, Trip } from './types';
 
-export type TripLabel = Pick<Trip, 'id' | 'source' | 'soundscapeRef'>;
+type TripLabel = Pick<Trip, 'id' | 'source' | 'soundscapeRef'>;
 
 /** The drive scored up to now, still marked as recording. */
 export function tripSoFar(drive: Drive, { id, source, soundscapeRef }: TripLabel): Trip {

@@ -15,7 +15,7 @@ export function withMix(mixes: Mix[], mix: Mix): Mix[] {
 export const withMixChanged = (mixes: Mix[], id: string, change: Partial<Mix>) =>
   mixes.map((mix) => (mix.id === id ? { ...mix, ...change } : mix));
 
-export type MixMerge = { mixes: Mix[]; added: number; updated: number; overLimit: number };
+type MixMerge = { mixes: Mix[]; added: number; updated: number; overLimit: number };
 
 /** Merges by id. Of two versions of one mix the later wins; two mixes that share a name are both kept. */
 export function mergeMixes(own: Mix[], incoming: Mix[]): MixMerge {

@@ -10,7 +10,7 @@ import { parseJson, salvageMixes, salvageSettings, salvageTrips, type Salvaged }
 const SIGNATURE = 'stillroad';
 
 export type Backup = { settings: Settings; mixes: Mix[]; trips: Trip[] };
-export type BackupProblem = 'notBackup' | 'cutOff' | 'tooNew';
+type BackupProblem = 'notBackup' | 'cutOff' | 'tooNew';
 
 const envelope = z.object({ app: z.literal(SIGNATURE), format: z.int().positive() });
 const contents = z.object({

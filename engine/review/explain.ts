@@ -1,7 +1,7 @@
 import { PILLAR_WEIGHTS, PILLARS } from '@/engine/drive/score';
 import type { Pillar, Pillars, ScoreFacts } from '@/engine/drive/types';
 
-export type Verdict = 'serene' | 'smooth' | 'mixed' | 'stormy';
+type Verdict = 'serene' | 'smooth' | 'mixed' | 'stormy';
 
 export function verdictOf(score: number): Verdict {
   if (score >= 90) return 'serene';

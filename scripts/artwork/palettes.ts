@@ -1,7 +1,7 @@
 import type { Weather, World } from '@/constants/sounds';
 
 /** Each list is a ramp of evenly spaced colours. */
-export type Palette = {
+type Palette = {
   /** From overhead to the horizon. */
   sky: string[];
   /** From lit to shaded. */

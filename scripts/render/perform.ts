@@ -7,7 +7,7 @@ import { decodeClip, decodeSound } from './files';
 import { createOfflineRecorder, type Recorder, type Stereo } from './offline-context';
 
 /** Calls the player as the app would. `until` lets audio time pass up to that second. */
-export type Score = (player: AudioPlayer, until: (time: number) => Promise<void>) => Promise<void> | void;
+type Score = (player: AudioPlayer, until: (time: number) => Promise<void>) => Promise<void> | void;
 
 export type PerformOptions = Partial<Pick<GraphOptions, 'loadSound' | 'loadClip'>> & {
   seed?: number;

@@ -1,7 +1,7 @@
 import type { SoundId } from '@/constants/sounds';
 import type { Decoded } from './web-audio';
 
-export type Bank = {
+type Bank = {
   /** Decodes a sound once. One that failed is tried again. */
   load(sound: SoundId): Promise<Decoded>;
   keepOnly(sounds: SoundId[]): void;

@@ -26,7 +26,7 @@ export function listenForSpeed(store: AppStore, { speed, clock, i18n }: Tools): 
     // Two providers disagree a little about speed and time, which must not look like a manoeuvre.
     dispatch(stepDrive(startAfresh));
     return speed[provider].watch(
-      (sample) => dispatch(takeSample(sample, provider === 'car' ? 'car_speed' : 'phone_gps')),
+      (sample) => dispatch(takeSample(sample)),
       () => dispatch(providerFailed(provider)),
     );
   });

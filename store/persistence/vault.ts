@@ -10,7 +10,7 @@ import { createEntry, type Entry } from './entry';
 import { createTripArchive, type TripArchive } from './trip-archive';
 
 export type SavedData = { settings: Settings; mixes: Mix[]; trips: Trip[]; hasOlderTrips: boolean };
-export type StorageProblem = 'readFailed' | 'dataDamaged' | 'dataTooNew' | 'writeFailed' | 'deleteFailed';
+type StorageProblem = 'readFailed' | 'dataDamaged' | 'dataTooNew' | 'writeFailed' | 'deleteFailed';
 
 type Shelves = { settings: Entry<Settings>; mixes: Entry<Mix[]>; archive: TripArchive };
 type Step = (shelves: Shelves) => Promise<void>;

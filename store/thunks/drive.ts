@@ -1,8 +1,8 @@
 import { advise, QUIET_COACH } from '@/engine/coach/cues';
 import { feedSample, startDrive, type Drive } from '@/engine/drive/drive';
-import { isMoving, isUsable } from '@/engine/drive/samples';
+import { isMoving, isUsable, sourceOf } from '@/engine/drive/samples';
 import { tripSoFar } from '@/engine/drive/trip';
-import type { SpeedSample, Trip } from '@/engine/drive/types';
+import type { SpeedSample } from '@/engine/drive/types';
 
 import { selectCarPlayback } from '../selectors/live';
 import { selectSettings, selectSoundscape } from '../selectors/saved';
@@ -48,7 +48,7 @@ export const stepDrive =
   };
 
 export const takeSample =
-  (sample: SpeedSample, source: Trip['source']): Thunk =>
+  (sample: SpeedSample): Thunk =>
   (dispatch, getState, { clock }) => {
     if (!isUsable(sample)) return;
     if (getState().live.standing === isMoving(sample)) dispatch(standingChanged(!isMoving(sample)));
@@ -61,7 +61,7 @@ export const takeSample =
     const arrivedMs = clock.uptime() - recording.startUptimeMs;
     const drive = feedSample(recording.drive, sample, selectSettings(state).sensitivity, arrivedMs);
     const coach = advise(recording.coach, recording.drive, drive, selectCoachMaySpeak(state));
-    dispatch(recorded({ ...recording, source, drive, coach }));
+    dispatch(recorded({ ...recording, source: sourceOf(sample), drive, coach }));
   };
 
 /** Stores the running trip, so that a crash or a flat battery loses little of it. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { selectSettings } from '@/store/selectors/saved';
 import { noticesShown } from '@/store/slices/notices';

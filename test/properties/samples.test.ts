@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { advise, QUIET_COACH } from '@/engine/coach/cues';
 import { feedSample, passTime, startDrive } from '@/engine/drive/drive';

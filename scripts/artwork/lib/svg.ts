@@ -1,14 +1,14 @@
 import { createHash } from 'node:crypto';
 
 export type Markup = string | false | readonly Markup[];
-export type Attributes = Record<string, string | number | undefined>;
+type Attributes = Record<string, string | number | undefined>;
 
 /** A gradient stop: its offset from 0 to 1, its colour and its opacity. */
 export type Stop = readonly [offset: number, colour: string, opacity?: number];
 
 /** Something that other elements refer to by `url`, such as a gradient or a filter. */
 type Definition = { markup: string; url: string };
-export type Paint = string | Definition;
+type Paint = string | Definition;
 
 const flatten = (markup: Markup): string =>
   typeof markup === 'string' ? markup : (markup || []).map(flatten).join('');

@@ -4,7 +4,7 @@ import { SAMPLE_RATE } from '@/constants/sounds';
 
 import type { Stereo } from '../offline-context';
 
-export type BandPlan = {
+type BandPlan = {
   lowHz: number;
   highHz: number;
   /** How many bands, each the same share of an octave. */

@@ -15,7 +15,7 @@ const SILENCE_LUFS = -70;
 
 export const mean = (values: number[]) => sumBy(values, (value) => value) / values.length;
 
-export function meanProduct(a: Float32Array, b: Float32Array): number {
+function meanProduct(a: Float32Array, b: Float32Array): number {
   let sum = 0;
   for (let i = 0; i < a.length; i++) sum += a[i]! * b[i]!;
   return sum / a.length;

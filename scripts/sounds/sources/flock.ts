@@ -14,7 +14,7 @@ export const MIDDLE: Distance = { levelDb: -6, scatteredDb: -4, absorption: { 25
 export const FAR: Distance = { levelDb: -14, scatteredDb: 3, absorption: { 1500: 0, 5000: -7, 12_000: -24 } };
 
 /** Birds at one distance. They take turns, one to a bout. */
-export type Perch = { distance: Distance; callers: readonly Caller[] };
+type Perch = { distance: Distance; callers: readonly Caller[] };
 
 /** Birds that answer each other in bouts. Every bout ends with `pauseS` in which none of them calls. */
 export function flock(loop: Loop, space: Space, bouts: Slot[], pauseS: number, perches: Perch[]): Signal {

@@ -5,7 +5,7 @@ import { resonate, RING_OUT } from '../dsp/resonance';
 import { energy, sample, scale, type Signal } from '../dsp/signal';
 import { scatter, type Shower } from '../dsp/timing';
 
-export type Surface = {
+type Surface = {
   /** Where the things that are hit resonate. */
   hz: Range;
   q: number;

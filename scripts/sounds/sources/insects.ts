@@ -4,7 +4,7 @@ import type { Random, Range } from '../dsp/random';
 import { addAt, mix, sample, silence, TAU, times, type Layer, type Signal } from '../dsp/signal';
 import { slots } from '../dsp/timing';
 
-export type Insect = {
+type Insect = {
   /** The resonance of the wings. */
   hz: Range;
   strokesPerS: number;

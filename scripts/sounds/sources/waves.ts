@@ -4,7 +4,7 @@ import type { Range } from '../dsp/random';
 import { times, wrap } from '../dsp/signal';
 import { slots } from '../dsp/timing';
 
-export type Swell = {
+type Swell = {
   /** Waves in one loop. */
   waves: number;
   /** A crest breaks in this many sections, one after another along the shore. */
@@ -22,7 +22,7 @@ export type Swell = {
 };
 
 /** How loud each stage of the waves is over time. */
-export type Surf = Record<'rise' | 'plunge' | 'tumble' | 'foam' | 'drain', Curve>;
+type Surf = Record<'rise' | 'plunge' | 'tumble' | 'foam' | 'drain', Curve>;
 
 export function surf(loop: Loop, { waves, sections, peelS, fallS, runS, lull, churnDb }: Swell): Surf {
   const random = loop.nextRandom();
