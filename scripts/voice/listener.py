@@ -3,9 +3,10 @@
 from pathlib import Path
 from typing import NamedTuple
 
-import ffmpeg
 import torch
 from transformers import WhisperForConditionalGeneration, WhisperProcessor
+
+import ffmpeg
 
 WHISPER_RATE = 16_000
 THREADS = 2

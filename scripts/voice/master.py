@@ -2,8 +2,9 @@
 
 from pathlib import Path
 
-import ffmpeg
 import numpy as np
+
+import ffmpeg
 
 TARGET_LUFS = -19.0
 TOLERANCE_LU = 0.15
