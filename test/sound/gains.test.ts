@@ -114,12 +114,12 @@ describe.each(OUTPUTS)('on %s', (_, createRecorder) => {
     expectGains(gainAgainst(await joining(SLIDER_FADE_S), await joining(CROSSFADE_S)), [[1.3, 0.1], [2.5, 0.5], [4.1, 1]]);
   });
 
-  test('play fades in from silence, and is heard within 100 ms', async () => {
+  test('play fades in from silence, and is heard within 50 ms', async () => {
     const audio = await renderLayers({ waterfall: 1 }, 3, { recorder: createRecorder(3) });
     const share = (fromS, toS) => level(audio, fromS, toS) / level(audio, 1, 3);
-    expect(share(0, 0.01)).toBeLessThan(0.03);
-    expect(share(0.05, 0.1)).toBeGreaterThan(0.05);
-    expect(share(0.1, 0.2)).toBeLessThan(0.5);
+    expect(share(0, 0.005)).toBeLessThan(0.03);
+    expect(share(0.025, 0.05)).toBeGreaterThan(0.05);
+    expect(share(0.05, 0.1)).toBeLessThan(0.5);
   });
 
   test('pause fades to silence', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Toast } from 'toastify-react-native';
 
 import AppLayout from '@/app/layout';
 
@@ -6,6 +7,9 @@ import { launch, settle } from './launch';
 import { createMemoryStorage } from './memory-storage';
 
 const HIDDEN_TOO = { includeHiddenElements: true };
+
+// A toast's timer would outlive its test.
+afterEach(() => act(() => Toast.hide()));
 
 /** Does something outside React, and lets the screens catch up. */
 export const happen = (work) => act(async () => void (await work(), await settle()));
