@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useState, type KeyboardEvent } from 'react';
+import { useLayoutEffect, useRef, useState, type KeyboardEvent } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import AppText from '@/components/AppText';
@@ -32,6 +32,12 @@ function VolumeSlider({ title, label = title, value, dimmed, onChange, onRelease
   // While it is held the thumb is the finger's. Feeding it values that arrive late would pull it back.
   const [heldAt, setHeldAt] = useState<number | null>(null);
 
+  // Keys can come faster than `value` does, and each must step on from the last.
+  const latest = useRef(value);
+  useLayoutEffect(() => {
+    latest.current = value;
+  }, [value]);
+
   function handleRelease() {
     setHeldAt(null);
     onRelease?.();
@@ -52,8 +58,8 @@ function VolumeSlider({ title, label = title, value, dimmed, onChange, onRelease
     const step = steps[event.key];
     if (step === undefined) return;
     event.preventDefault();
-    const next = clamp(value + step, 0, 100);
-    onChange(next);
+    latest.current = clamp(latest.current + step, 0, 100);
+    onChange(latest.current);
     onRelease?.();
   }
 
