@@ -5,7 +5,7 @@ import { LATIN, typefaceOf, type Typeface } from '@/config/fonts';
 import { DARK, LIGHT, type Palette } from '@/constants/colors';
 import { directionOf, type Direction, type Language } from '@/constants/languages';
 
-type Theme = {
+export type Theme = {
   colors: Palette;
   dark: boolean;
   typeface: Typeface;

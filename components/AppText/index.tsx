@@ -1,13 +1,16 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { LATIN, type Weight } from '@/config/fonts';
 import type { Palette } from '@/constants/colors';
-import { useTheme } from '@/context/theme';
+import { useTheme, type Theme } from '@/context/theme';
 
 import { TYPE_SCALE } from './constants';
 
+type Size = keyof typeof TYPE_SCALE;
+
 export type AppTextProps = TextProps & {
-  size?: keyof typeof TYPE_SCALE;
+  size?: Size;
   weight?: Weight;
   color?: keyof Palette;
   centered?: boolean;
@@ -27,6 +30,35 @@ function metrics(size: number, maxScale: number, lineHeight: number): TextStyle 
   return web;
 }
 
+/** Each look is registered once. A browser compiles any other style again on every render, which slows a list. */
+const lookOf = weakMapMemoize(
+  (
+    theme: Theme,
+    size: Size,
+    weight: Weight,
+    color: keyof Palette,
+    maxScale: number,
+    centered?: boolean,
+    figures?: boolean,
+    verbatim?: boolean,
+  ) => {
+    const face = figures ? LATIN : theme.typeface;
+    // A mirrored phone swaps left and right by itself.
+    const start = Platform.OS === 'web' && theme.direction === 'rtl' ? 'right' : 'left';
+    const look: TextStyle = {
+      ...metrics(TYPE_SCALE[size].size, maxScale, face.lineHeight),
+      ...face[weight],
+      ...(figures && { fontVariant: ['tabular-nums'] }),
+      ...(!verbatim && { writingDirection: theme.direction }),
+      color: theme.colors[color],
+      textAlign: centered ? 'center' : start,
+      // Lets a browser break a word that is longer than its row, as a phone does.
+      minWidth: 0,
+    };
+    return StyleSheet.create({ look }).look;
+  },
+);
+
 function AppText({
   size = 'body',
   weight = 'regular',
@@ -38,33 +70,9 @@ function AppText({
   style,
   ...rest
 }: AppTextProps) {
-  const { colors, typeface, direction } = useTheme();
-  const face = figures ? LATIN : typeface;
   const maxScale = maxFontSizeMultiplier ?? TYPE_SCALE[size].maxScale;
-  // A mirrored phone swaps left and right by itself.
-  const start = Platform.OS === 'web' && direction === 'rtl' ? 'right' : 'left';
-
-  return (
-    <Text
-      {...rest}
-      maxFontSizeMultiplier={maxScale}
-      style={[
-        styles.text,
-        metrics(TYPE_SCALE[size].size, maxScale, face.lineHeight),
-        face[weight],
-        { color: colors[color], textAlign: centered ? 'center' : start },
-        !verbatim && { writingDirection: direction },
-        figures && styles.figures,
-        style,
-      ]}
-    />
-  );
+  const look = lookOf(useTheme(), size, weight, color, maxScale, centered, figures, verbatim);
+  return <Text {...rest} maxFontSizeMultiplier={maxScale} style={[look, style]} />;
 }
-
-const styles = StyleSheet.create({
-  // Lets a browser break a word that is longer than its row, as a phone does.
-  text: { minWidth: 0 },
-  figures: { fontVariant: ['tabular-nums'] },
-});
 
 export default AppText;

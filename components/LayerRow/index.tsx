@@ -29,7 +29,8 @@ function LayerRow({ layer, onChange }: LayerRowProps) {
           label={t('mixer.volumeOf', { sound })}
           value={volume}
           dimmed={!enabled}
-          onChange={(next) => onChange({ soundId, enabled: true, volume: next })}
+          // In a task of its own, so that the thumb is painted first.
+          onChange={(next) => setTimeout(() => onChange({ soundId, enabled: true, volume: next }))}
         />
       </View>
       <OnOffSwitch label={sound} value={enabled} onChange={(on) => onChange({ soundId, enabled: on })} />

@@ -8,11 +8,13 @@ import { createMemoryStorage } from './memory-storage';
 
 const HIDDEN_TOO = { includeHiddenElements: true };
 
+const nextTask = () => new Promise((resolve) => setTimeout(resolve));
+
 // A toast's timer would outlive its test.
 afterEach(() => act(() => Toast.hide()));
 
 /** Does something outside React, and lets the screens catch up. */
-export const happen = (work) => act(async () => void (await work(), await settle()));
+export const happen = (work) => act(async () => void (await work(), await nextTask(), await settle()));
 
 export const press = (name, role = 'button') =>
   happen(() => fireEvent.press(screen.getByRole(role, { name })));
