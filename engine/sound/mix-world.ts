@@ -1,10 +1,12 @@
 import { WORLD_SOUNDS, WORLDS, type World } from '@/constants/sounds';
 import type { Layer } from '@/engine/mix/types';
+import { sumBy } from '@/utils/numbers';
 
 function volumeIn(world: World, layers: Layer[]): number {
-  return layers
-    .filter(({ enabled, soundId }) => enabled && WORLD_SOUNDS[world].some((sound) => sound === soundId))
-    .reduce((sum, { volume }) => sum + volume, 0);
+  const own = layers.filter(
+    ({ enabled, soundId }) => enabled && WORLD_SOUNDS[world].some((sound) => sound === soundId),
+  );
+  return sumBy(own, ({ volume }) => volume);
 }
 
 /** The world that most of a mix's volume belongs to, or Forest on any tie. */

@@ -1,10 +1,11 @@
 import { SAMPLE_RATE } from '@/constants/sounds';
+import { fromDb } from '@/engine/sound/levels';
 
 export type Signal = Float32Array;
 
 export const TAU = 2 * Math.PI;
 
-export const fromDb = (db: number) => 10 ** (db / 20);
+export { fromDb };
 export const toDb = (gain: number) => 20 * Math.log10(gain);
 export const toSamples = (seconds: number) => Math.round(seconds * SAMPLE_RATE);
 export const wrap = (value: number, period: number) => ((value % period) + period) % period;
